@@ -1,0 +1,15 @@
+export * from './bundle';
+export * from './bundle-index';
+export type * from './editorial-records';
+export * from './enums';
+export type { Field, RecordFields } from './fields';
+export * from './links';
+export * from './localize';
+export * from './network';
+export type * from './network-records';
+export * from './parse-bundle';
+export { STANDARD_RIDER_CATEGORY } from './price-records';
+export type { Fine, Office, RiderCategory, SubscriptionPlan, TicketTier } from './price-records';
+export * from './problem';
+export * from './record-key';
+export { isPlainRecord } from './validate-fields';

@@ -1,0 +1,2 @@
+export * from './cairo-time';
+export * from './iso-date';
