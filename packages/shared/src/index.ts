@@ -1,4 +1,5 @@
 export * from './bundle';
+export * from './collections';
 export * from './fares';
 export * from './format';
 export * from './geo';

@@ -1,1 +1,6 @@
+export * from './large-bundle';
+export * from './mutations';
+export * from './notices';
+export * from './spec-only-bundle';
 export * from './starter-bundle';
+export * from './random';

@@ -21,3 +21,17 @@ export const getBundleIndex = memoizeByBundle((bundle): BundleIndex => ({
   stationsById: new Map(bundle.stations.map((station) => [station.id, station])),
   linesById: new Map(bundle.lines.map((line) => [line.id, line])),
 }));
+
+/** For ids that come from `bundle` itself. Look up any other id in `getBundleIndex`. */
+export function getStation(bundle: Bundle, stationId: string): Station {
+  const station = getBundleIndex(bundle).stationsById.get(stationId);
+  if (!station) throw new Error(`stationId is not in bundle version ${bundle.bundleVersion}`);
+  return station;
+}
+
+/** For ids that come from `bundle` itself. */
+export function getLine(bundle: Bundle, lineId: string): Line {
+  const line = getBundleIndex(bundle).linesById.get(lineId);
+  if (!line) throw new Error(`lineId "${lineId}" is not in bundle version ${bundle.bundleVersion}`);
+  return line;
+}

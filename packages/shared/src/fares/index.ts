@@ -1,1 +1,3 @@
-export {};
+export * from './rider-categories';
+export * from './subscriptions';
+export * from './tickets';

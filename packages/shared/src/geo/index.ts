@@ -1,1 +1,2 @@
-export {};
+export * from './distance';
+export * from './map-links';
