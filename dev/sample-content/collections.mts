@@ -1,0 +1,25 @@
+import type { Bundle } from '@raseef/shared';
+import { createStarterBundleJson } from '@raseef/shared/testing';
+import { addAccessibility } from './accessibility.mts';
+import { createChannels, createTenants } from './business.mts';
+import { createGalleryItems, createNewsArticles, illustrateArticle } from './news.mts';
+import { createNotices, createRamadanHours } from './service.mts';
+import { createTenders } from './tenders.mts';
+
+type SampleCollections = Omit<Bundle, 'bundleVersion' | 'publishedAt'>;
+
+/** The starter content plus invented samples dated relative to `now`. File sizes are nominal. */
+export function createSampleCollections(now: Date): SampleCollections {
+  const { bundleVersion, publishedAt, ...starter } = createStarterBundleJson() as Bundle;
+  return {
+    ...starter,
+    stations: starter.stations.map(addAccessibility),
+    articles: [...createNewsArticles(now), ...starter.articles.map(illustrateArticle)],
+    galleryItems: createGalleryItems(now),
+    channels: [...starter.channels, ...createChannels()],
+    tenants: createTenants(),
+    tenders: createTenders(now),
+    notices: createNotices(now),
+    serviceHours: [...starter.serviceHours, ...createRamadanHours(starter.serviceHours, now)],
+  };
+}
