@@ -1,1 +1,2 @@
-export {};
+export * from './place-search';
+export { createTextSearch, type TextSearch } from './text-search';

@@ -1,0 +1,119 @@
+import { joinWords, tokenize, type Word } from './tokenize';
+import { createVocabulary, type Vocabulary } from './vocabulary';
+
+export interface TextSearch<Item> {
+  /** The items that match `text`, best first. Text with no letter or digit matches none. */
+  search(text: string): Item[];
+}
+
+export interface SearchEntry<Item> {
+  item: Item;
+  texts: (string | undefined)[];
+  /** Multiplies the entry's score. */
+  weight: number;
+}
+
+interface Match<Item> {
+  entry: SearchEntry<Item>;
+  /** The text that contributed most to `score`. */
+  text: string;
+  score: number;
+}
+
+interface Occurrence<Item> {
+  entry: SearchEntry<Item>;
+  text: string;
+  /** 1 for a whole text, and less for one of its words. */
+  prominence: number;
+}
+
+const MIN_PROMINENCE = 0.84;
+const FIRST_WORD_BONUS = 0.02;
+const MIN_SCORE = 0.3;
+/** Matches that score below this share of the best score are dropped. */
+const MIN_RELATIVE_SCORE = 0.68;
+
+function buildVocabulary<Item>(
+  entries: readonly SearchEntry<Item>[],
+): Vocabulary<Occurrence<Item>> {
+  const vocabulary = createVocabulary<Occurrence<Item>>();
+  for (const entry of entries) {
+    for (const text of entry.texts) {
+      if (text === undefined) continue;
+      const words = tokenize(text);
+      vocabulary.add(joinWords(words), { entry, text, prominence: 1 });
+      if (words.length === 1) continue;
+      const prominence = MIN_PROMINENCE + (1 - MIN_PROMINENCE) / words.length;
+      words.forEach((word, index) => {
+        vocabulary.add(word, {
+          entry,
+          text,
+          prominence: prominence + (index === 0 ? FIRST_WORD_BONUS : 0),
+        });
+      });
+    }
+  }
+  return vocabulary;
+}
+
+function keepBest<Item>(matches: Map<SearchEntry<Item>, Match<Item>>, match: Match<Item>): void {
+  if (match.score > (matches.get(match.entry)?.score ?? 0)) matches.set(match.entry, match);
+}
+
+function matchWord<Item>(
+  vocabulary: Vocabulary<Occurrence<Item>>,
+  word: Word,
+): Map<SearchEntry<Item>, Match<Item>> {
+  const matches = new Map<SearchEntry<Item>, Match<Item>>();
+  for (const [term, similarity] of vocabulary.findSimilar(word)) {
+    for (const { entry, text, prominence } of term.values) {
+      keepBest(matches, { entry, text, score: similarity * prominence * entry.weight });
+    }
+  }
+  return matches;
+}
+
+/** Scores each entry by the mean of its best score for each word, in any of its texts. */
+function matchEachWord<Item>(
+  vocabulary: Vocabulary<Occurrence<Item>>,
+  words: readonly Word[],
+): Iterable<Match<Item>> {
+  const totals = new Map<SearchEntry<Item>, Match<Item>>();
+  for (const word of words) {
+    for (const { entry, text, score } of matchWord(vocabulary, word).values()) {
+      const total = totals.get(entry) ?? { entry, text, score: 0 };
+      total.score += score / words.length;
+      totals.set(entry, total);
+    }
+  }
+  return totals.values();
+}
+
+/** Returns a function that ranks `entries` against words. It builds the index on its first call. */
+export function createMatcher<Item>(
+  entries: readonly SearchEntry<Item>[],
+): (words: readonly Word[]) => Match<Item>[] {
+  let vocabulary: Vocabulary<Occurrence<Item>> | undefined;
+  return (words) => {
+    if (words.length === 0) return [];
+    vocabulary ??= buildVocabulary(entries);
+    const matches = matchWord(vocabulary, joinWords(words));
+    if (words.length > 1) {
+      for (const match of matchEachWord(vocabulary, words)) keepBest(matches, match);
+    }
+    const candidates = [...matches.values()];
+    const bestScore = candidates.reduce((best, match) => Math.max(best, match.score), 0);
+    const minScore = Math.max(MIN_SCORE, bestScore * MIN_RELATIVE_SCORE);
+    return candidates.filter((match) => match.score >= minScore).sort((a, b) => b.score - a.score);
+  };
+}
+
+export function createTextSearch<Item>(
+  items: readonly Item[],
+  getTexts: (item: Item) => (string | undefined)[],
+): TextSearch<Item> {
+  const findMatches = createMatcher(
+    items.map((item) => ({ item, texts: getTexts(item), weight: 1 })),
+  );
+  return { search: (text) => findMatches(tokenize(text)).map((match) => match.entry.item) };
+}
