@@ -46,7 +46,7 @@ const keepConsonants = createReplacer({
 /** A key shared by spellings that sound alike in one script: "qobba" and "kuba" give "kuba". */
 export function getSoundKey(spelling: string): string {
   // "aa" stays, as it usually writes ع: it is all that separates Maasara from Masarra.
-  return mergeSimilarLetters(spelling).replace(/([^a\d])\1/g, '$1');
+  return mergeSimilarLetters(spelling).replace(/([iu])\1+|([^a\d])\2/g, '$1$2');
 }
 
 /** A key shared across scripts: the sound keys of "gamet", "gamaa" and "جامعة" all give "gm". */

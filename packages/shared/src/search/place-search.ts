@@ -1,5 +1,5 @@
 import { memoizeByBundle, type Landmark, type Station } from '../bundle';
-import { createMatcher, type SearchEntry, type TextSearch } from './text-search';
+import { createMatcher, weighTexts, type SearchEntry, type TextSearch } from './text-search';
 import { tokenize, type Word } from './tokenize';
 
 export interface PlaceMatch {
@@ -11,8 +11,7 @@ export interface PlaceMatch {
 
 type Place = Station | Landmark;
 
-/** A station's own name outranks an equally good match with a landmark. */
-const LANDMARK_WEIGHT = 0.88;
+const WEIGHTS: Record<PlaceMatch['matchedBy'], number> = { name: 1, alias: 0.96, landmark: 0.86 };
 /** Words that riders add to any station's name. */
 const GENERIC_WORD = /^(?:metro|subway|station|stn|mah?att?[ae][th]?|محطه|مترو|انفاق)$/;
 
@@ -23,9 +22,9 @@ function removeGenericWords(words: Word[]): Word[] {
 
 function createEntry(place: Place): SearchEntry<Place> {
   const names = [place.name, place.nameAr];
-  return 'stationId' in place
-    ? { item: place, texts: names, weight: LANDMARK_WEIGHT }
-    : { item: place, texts: [...names, ...(place.aliases ?? [])], weight: 1 };
+  if ('stationId' in place) return { item: place, texts: weighTexts(names, WEIGHTS.landmark) };
+  const aliases = weighTexts(place.aliases ?? [], WEIGHTS.alias);
+  return { item: place, texts: [...weighTexts(names, WEIGHTS.name), ...aliases] };
 }
 
 function createPlaceMatch(place: Place, matchedText: string): PlaceMatch {

@@ -6,50 +6,55 @@ export interface TextSearch<Item> {
   search(text: string): Item[];
 }
 
+interface WeightedText {
+  text: string;
+  /** Multiplies the score of a match in `text`. */
+  weight: number;
+}
+
 export interface SearchEntry<Item> {
   item: Item;
-  texts: (string | undefined)[];
-  /** Multiplies the entry's score. */
-  weight: number;
+  texts: WeightedText[];
 }
 
 interface Match<Item> {
   entry: SearchEntry<Item>;
-  /** The text that contributed most to `score`. */
+  /** The text that best matches the whole query, or else its first matching word. */
   text: string;
   score: number;
 }
 
-interface Occurrence<Item> {
+interface Occurrence<Item> extends WeightedText {
   entry: SearchEntry<Item>;
-  text: string;
-  /** 1 for a whole text, and less for one of its words. */
-  prominence: number;
 }
 
-const MIN_PROMINENCE = 0.84;
+const MIN_WORD_WEIGHT = 0.84;
 const FIRST_WORD_BONUS = 0.02;
-const MIN_SCORE = 0.3;
+/** The least that the scores of all typed words must add up to. */
+const MIN_TOTAL_SCORE = 0.52;
 /** Matches that score below this share of the best score are dropped. */
 const MIN_RELATIVE_SCORE = 0.68;
+
+export function weighTexts(texts: readonly (string | undefined)[], weight: number): WeightedText[] {
+  return texts.flatMap((text) => (text ? [{ text, weight }] : []));
+}
+
+/** A word counts for less than a whole text, and for less in a long text than in a short one. */
+function getWordWeight(index: number, wordCount: number): number {
+  return MIN_WORD_WEIGHT + (1 - MIN_WORD_WEIGHT) / wordCount + (index === 0 ? FIRST_WORD_BONUS : 0);
+}
 
 function buildVocabulary<Item>(
   entries: readonly SearchEntry<Item>[],
 ): Vocabulary<Occurrence<Item>> {
   const vocabulary = createVocabulary<Occurrence<Item>>();
   for (const entry of entries) {
-    for (const text of entry.texts) {
-      if (text === undefined) continue;
+    for (const { text, weight } of entry.texts) {
       const words = tokenize(text);
-      vocabulary.add(joinWords(words), { entry, text, prominence: 1 });
+      vocabulary.add(joinWords(words), { entry, text, weight });
       if (words.length === 1) continue;
-      const prominence = MIN_PROMINENCE + (1 - MIN_PROMINENCE) / words.length;
       words.forEach((word, index) => {
-        vocabulary.add(word, {
-          entry,
-          text,
-          prominence: prominence + (index === 0 ? FIRST_WORD_BONUS : 0),
-        });
+        vocabulary.add(word, { entry, text, weight: weight * getWordWeight(index, words.length) });
       });
     }
   }
@@ -66,8 +71,8 @@ function matchWord<Item>(
 ): Map<SearchEntry<Item>, Match<Item>> {
   const matches = new Map<SearchEntry<Item>, Match<Item>>();
   for (const [term, similarity] of vocabulary.findSimilar(word)) {
-    for (const { entry, text, prominence } of term.values) {
-      keepBest(matches, { entry, text, score: similarity * prominence * entry.weight });
+    for (const { entry, text, weight } of term.values) {
+      keepBest(matches, { entry, text, score: similarity * weight });
     }
   }
   return matches;
@@ -103,7 +108,7 @@ export function createMatcher<Item>(
     }
     const candidates = [...matches.values()];
     const bestScore = candidates.reduce((best, match) => Math.max(best, match.score), 0);
-    const minScore = Math.max(MIN_SCORE, bestScore * MIN_RELATIVE_SCORE);
+    const minScore = Math.max(MIN_TOTAL_SCORE / words.length, bestScore * MIN_RELATIVE_SCORE);
     return candidates.filter((match) => match.score >= minScore).sort((a, b) => b.score - a.score);
   };
 }
@@ -113,7 +118,7 @@ export function createTextSearch<Item>(
   getTexts: (item: Item) => (string | undefined)[],
 ): TextSearch<Item> {
   const findMatches = createMatcher(
-    items.map((item) => ({ item, texts: getTexts(item), weight: 1 })),
+    items.map((item) => ({ item, texts: weighTexts(getTexts(item), 1) })),
   );
   return { search: (text) => findMatches(tokenize(text)).map((match) => match.entry.item) };
 }
