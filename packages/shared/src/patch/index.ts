@@ -1,1 +1,3 @@
-export {};
+export * from './apply-patch';
+export * from './create-patch';
+export * from './serialize';

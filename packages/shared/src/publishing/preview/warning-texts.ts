@@ -1,0 +1,47 @@
+import { formatMoney } from '../../format';
+import type { PartName } from '../contracts';
+import { PART_LABELS } from '../wording/field-labels';
+import { isolateText, type LocalizedText } from '../wording/localized-text';
+
+export const WARNING_TEXTS = {
+  missingArabic: {
+    en: 'There is no Arabic, so riders who use Arabic will see the English.',
+    ar: 'لا يوجد نص عربي، وسيظهر النص الإنجليزي لمن يستخدمون التطبيق بالعربية.',
+  },
+  removedStation: {
+    en: 'This station is removed. Riders’ saved trips and favourites that use it become unavailable.',
+    ar: 'ستُحذف هذه المحطة، وتصبح رحلات الركاب المحفوظة ومفضلاتهم المرتبطة بها غير متاحة.',
+  },
+  externalMedia: {
+    en: 'This is on another website, so the app will not load it. Upload it instead.',
+    ar: 'هذا الملف على موقع آخر ولن يحمّله التطبيق. ارفعه هنا بدلًا من ذلك.',
+  },
+} satisfies Record<string, LocalizedText>;
+
+export function describePriceJump(before: number, after: number): LocalizedText {
+  return {
+    en: `${formatMoney(after, 'en')} is far from the last price, ${formatMoney(before, 'en')}. Check for a typing mistake.`,
+    ar: `${formatMoney(after, 'ar')} بعيد جدًا عن السعر السابق ${formatMoney(before, 'ar')}، فتأكد أنه ليس خطأ في الكتابة.`,
+  };
+}
+
+export function describeDistantDate(date: string): LocalizedText {
+  return {
+    en: `${date} is more than ten years from today. Check the year.`,
+    ar: `التاريخ ${isolateText(date, 'ar')} يبعد عن اليوم أكثر من عشر سنوات. راجع السنة.`,
+  };
+}
+
+export function describeDistantStation(kilometres: number): LocalizedText {
+  return {
+    en: `It is ${kilometres} km from its nearest neighbour on the line. Check its latitude and longitude.`,
+    ar: `تبعد ${kilometres} كم عن أقرب محطة مجاورة على الخط. راجع خطَّي العرض والطول.`,
+  };
+}
+
+export function describeEmptiedPart(part: PartName): LocalizedText {
+  return {
+    en: `Everything in ${PART_LABELS[part].en} is removed.`,
+    ar: `سيُحذف كل ما في «${PART_LABELS[part].ar}».`,
+  };
+}
