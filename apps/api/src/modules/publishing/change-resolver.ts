@@ -1,0 +1,134 @@
+import { serializeBundleJson, type Bundle } from '@raseef/shared';
+import {
+  assertWithinLimit,
+  carryOverNotices,
+  describeConflict,
+  diffContent,
+  getDifferenceId,
+  mergeBundle,
+  mergeRecord,
+  mergeTables,
+  PublishingError,
+  validateContent,
+  type ContentChange,
+  type Difference,
+  type JsonRecord,
+  type MergeResult,
+} from '@raseef/shared/publishing';
+import type { EntityManager } from 'typeorm';
+import { checkStoredMedia } from '../media/check-media';
+import { MediaStore } from '../media/media-store';
+import { ReleaseStore } from '../releases/release-store';
+
+interface ResolvedChange {
+  current: Bundle | undefined;
+  next: Bundle;
+  nextText: string;
+}
+
+/** Unix time is the floor, so a database restored from a backup never reuses a version. */
+function getNextVersion(current: Bundle | undefined, now: Date): number {
+  return Math.max((current?.bundleVersion ?? 0) + 1, Math.floor(now.getTime() / 1000));
+}
+
+/** Works out the release that one change would make. Preview and publish both use it. */
+export class ChangeResolver {
+  private readonly releases: ReleaseStore;
+  private readonly media: MediaStore;
+
+  constructor(
+    manager: EntityManager,
+    private readonly change: ContentChange,
+    private readonly publisher: string,
+  ) {
+    this.releases = new ReleaseStore(manager);
+    this.media = new MediaStore(manager);
+  }
+
+  async resolveChange(now: Date): Promise<ResolvedChange> {
+    const current = await this.releases.findLatestBundle();
+    const next = {
+      ...(await this.validateWithMedia(await this.createContent(current))),
+      bundleVersion: getNextVersion(current, now),
+      publishedAt: now.toISOString(),
+    };
+    const nextText = serializeBundleJson(next);
+    assertWithinLimit('bundle', Buffer.byteLength(nextText));
+    return { current, next, nextText };
+  }
+
+  private async validateWithMedia(uncheckedContent: JsonRecord): Promise<Bundle> {
+    const { content, problems } = await checkStoredMedia(uncheckedContent, this.media);
+    return validateContent(content, problems);
+  }
+
+  private async createContent(current: Bundle | undefined): Promise<JsonRecord> {
+    if (!current) {
+      if (this.change.kind !== 'bundle') throw new PublishingError('noContent');
+      return this.change.bundle;
+    }
+    const base = await this.getBase(current);
+    const authorsByRecordId = await this.findAuthorsSince(base);
+    const concurrentChanges = (base === current ? [] : diffContent(base, current)).filter(
+      (difference) => authorsByRecordId.has(getDifferenceId(difference)),
+    );
+    const { content, conflicts } = await this.mergeChange(base, current, concurrentChanges);
+    if (conflicts.length === 0) return content;
+
+    const details = conflicts.map((conflict) => {
+      const author = authorsByRecordId.get(getDifferenceId(conflict)) ?? '';
+      return describeConflict(conflict, base, current, author);
+    });
+    throw new PublishingError('conflict', details);
+  }
+
+  private async getBase(current: Bundle): Promise<Bundle> {
+    const { kind, baseVersion = current.bundleVersion } = this.change;
+    if (baseVersion === current.bundleVersion) return current;
+    // A hand-written bundle, or one from another server, has a version that means nothing here.
+    if (kind === 'bundle') return (await this.releases.findBundle(baseVersion)) ?? current;
+    return this.releases.getBundle(baseVersion);
+  }
+
+  /** Who last changed each record since `base`. */
+  private async findAuthorsSince(base: Bundle): Promise<Map<string, string>> {
+    const releases = await this.releases.listReleasesAfter(base.bundleVersion);
+    return new Map(
+      releases
+        // Publishing the same exported files again supersedes their earlier publishes.
+        .filter(({ kind, publisher }) => {
+          const areBothBundles = kind === 'bundle' && this.change.kind === 'bundle';
+          return !areBothBundles || publisher !== this.publisher;
+        })
+        .flatMap(({ publisher, changedRecordIds }) =>
+          changedRecordIds.map((id): [string, string] => [id, publisher]),
+        ),
+    );
+  }
+
+  private async mergeChange(
+    base: Bundle,
+    current: Bundle,
+    concurrentChanges: Difference[],
+  ): Promise<MergeResult> {
+    const { change } = this;
+    switch (change.kind) {
+      case 'record':
+        return mergeRecord(change, current, concurrentChanges);
+      case 'tables':
+        return mergeTables(change.tables, base, current, concurrentChanges);
+      case 'restore': {
+        const restored = await this.releases.getBundle(change.version);
+        return mergeBundle(carryOverNotices(restored, current), concurrentChanges);
+      }
+      case 'bundle': {
+        const proposed = await this.validateWithMedia(change.bundle);
+        // Content that was not exported from here cannot have meant to end today's notices.
+        const isExport = change.baseVersion === base.bundleVersion;
+        const shouldKeepNotices = !isExport && proposed.notices.length === 0;
+        const content = shouldKeepNotices ? carryOverNotices(proposed, current) : proposed;
+        return mergeBundle(content, concurrentChanges);
+      }
+    }
+  }
+}

@@ -1,0 +1,51 @@
+import { Injectable } from '@nestjs/common';
+import {
+  PublishingError,
+  validateContent,
+  type ReviewedChange,
+  type TablesChange,
+} from '@raseef/shared/publishing';
+import { PublishingService } from '../publishing/publishing.service';
+import { ReleaseStore } from '../releases/release-store';
+import type { Sheet } from './columns';
+import { readCsv } from './read-csv';
+import { readTables } from './read-tables';
+import { readWorkbook } from './read-workbook';
+import { TABLE_TEXTS } from './table-texts';
+import { findBaseVersion } from './workbook-version';
+
+/** ZIP for .xlsx, and the container of .xls files and of workbooks with a password. */
+const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
+
+async function readSheets(bytes: Buffer, fileName: string): Promise<Sheet[]> {
+  const isWorkbook = WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4));
+  return isWorkbook ? readWorkbook(bytes) : [readCsv(bytes, fileName)];
+}
+
+@Injectable()
+export class TablesService {
+  constructor(
+    private readonly releases: ReleaseStore,
+    private readonly publishingService: PublishingService,
+  ) {}
+
+  /** Turns a workbook or a CSV file into a change, and previews it. */
+  async reviewFile(bytes: Buffer, fileName: string, publisher: string): Promise<ReviewedChange> {
+    const sheets = await readSheets(bytes, fileName);
+    const downloaded = await this.releases.findBundle(findBaseVersion(sheets, fileName));
+    const base = downloaded ?? (await this.releases.getLatestBundle());
+    const { tables, problems, warnings, locateProblem } = readTables(sheets, base);
+    if (!downloaded) warnings.push({ text: TABLE_TEXTS.unknownBase });
+
+    const change: TablesChange = { kind: 'tables', baseVersion: base.bundleVersion, tables };
+    try {
+      // Always throws, with the unreadable cells and every other problem in one list.
+      if (problems.length > 0) validateContent({ ...base, ...tables }, problems);
+      const preview = await this.publishingService.previewChange(change, publisher);
+      return { change, preview: { ...preview, warnings: [...warnings, ...preview.warnings] } };
+    } catch (error) {
+      if (!(error instanceof PublishingError)) throw error;
+      throw new PublishingError(error.code, error.details.map(locateProblem));
+    }
+  }
+}
