@@ -1,10 +1,10 @@
 import type { Bundle } from '@raseef/shared';
 import { createStarterBundleJson } from '@raseef/shared/testing';
-import { addAccessibility } from './accessibility.mts';
-import { createChannels, createTenants } from './business.mts';
-import { createGalleryItems, createNewsArticles, illustrateArticle } from './news.mts';
-import { createNotices, createRamadanHours } from './service.mts';
-import { createTenders } from './tenders.mts';
+import { addAccessibility } from './accessibility.mjs';
+import { createChannels, createTenants } from './business.mjs';
+import { createGalleryItems, createNewsArticles, illustrateArticle } from './news.mjs';
+import { createNotices, createRamadanHours } from './service.mjs';
+import { createTenders } from './tenders.mjs';
 
 type SampleCollections = Omit<Bundle, 'bundleVersion' | 'publishedAt'>;
 

@@ -1,8 +1,8 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { createSampleCollections } from './collections.mts';
-import { renderPictures } from './pictures/render.mts';
-import { renderTenderFile } from './tender-pdf.mts';
+import { createSampleCollections } from './collections.mjs';
+import { renderPictures } from './pictures/render.mjs';
+import { renderTenderFile } from './tender-pdf.mjs';
 
 export { createSampleCollections };
 

@@ -1,6 +1,6 @@
 import type { Article, GalleryItem } from '@raseef/shared';
-import { formatRelativeDate } from './dates.mts';
-import { getPictureUrl, PICTURE_NAMES, PICTURES, type PictureName } from './pictures/catalog.mts';
+import { formatRelativeDate } from './dates.mjs';
+import { getPictureUrl, PICTURE_NAMES, PICTURES, type PictureName } from './pictures/catalog.mjs';
 
 type ArticleImages = Pick<Article, 'imageUrls' | 'imageDescriptions' | 'imageDescriptionsAr'>;
 

@@ -1,5 +1,5 @@
 import type { Notice, ServiceHours } from '@raseef/shared';
-import { formatRelativeDate } from './dates.mts';
+import { formatRelativeDate } from './dates.mjs';
 
 /** Neither notice affects a trip that the tests or the README use. */
 export function createNotices(now: Date): Notice[] {

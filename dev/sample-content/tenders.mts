@@ -1,5 +1,5 @@
 import type { Tender, TenderFile } from '@raseef/shared';
-import { formatRelativeDate } from './dates.mts';
+import { formatRelativeDate } from './dates.mjs';
 
 const NOMINAL_SIZE_BYTES = 50_000;
 

@@ -1,4 +1,4 @@
-import { drawCircle, drawGroup, drawRect, fillPath, repeatShape, strokePath } from './svg.mts';
+import { drawCircle, drawGroup, drawRect, fillPath, repeatShape, strokePath } from './svg.mjs';
 
 export const INK = '#16283C';
 export const TEAL = '#0F766E';

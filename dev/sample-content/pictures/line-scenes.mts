@@ -1,4 +1,4 @@
-import { AMBER, BLUE, CORAL, drawTrain, INK, TEAL } from './figures.mts';
+import { AMBER, BLUE, CORAL, drawTrain, INK, TEAL } from './figures.mjs';
 import {
   drawCircle,
   drawGradient,
@@ -9,7 +9,7 @@ import {
   repeatShape,
   strokePath,
   WIDTH,
-} from './svg.mts';
+} from './svg.mjs';
 
 const LAMPLIGHT = '#FFE3A1';
 

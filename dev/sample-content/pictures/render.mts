@@ -1,8 +1,8 @@
 import sharp from 'sharp';
-import { getPictureUrl, PICTURE_NAMES, type PictureName } from './catalog.mts';
-import { drawBridge, drawNight, drawTunnel } from './line-scenes.mts';
-import { drawElevator, drawEscalator, drawGates, drawPlatform } from './station-scenes.mts';
-import { HEIGHT, WIDTH } from './svg.mts';
+import { getPictureUrl, PICTURE_NAMES, type PictureName } from './catalog.mjs';
+import { drawBridge, drawNight, drawTunnel } from './line-scenes.mjs';
+import { drawElevator, drawEscalator, drawGates, drawPlatform } from './station-scenes.mjs';
+import { HEIGHT, WIDTH } from './svg.mjs';
 
 const SCENES: Record<PictureName, () => string[]> = {
   bridge: drawBridge,

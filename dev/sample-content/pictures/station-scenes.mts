@@ -8,7 +8,7 @@ import {
   INK,
   SKIN,
   TEAL,
-} from './figures.mts';
+} from './figures.mjs';
 import {
   drawCircle,
   drawGradient,
@@ -19,7 +19,7 @@ import {
   repeatShape,
   strokePath,
   WIDTH,
-} from './svg.mts';
+} from './svg.mjs';
 
 const STEEL = '#B9C7D3';
 
