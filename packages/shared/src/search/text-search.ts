@@ -94,14 +94,13 @@ function matchEachWord<Item>(
   return totals.values();
 }
 
-/** Returns a function that ranks `entries` against words. It builds the index on its first call. */
+/** Indexes `entries`, and returns a function that ranks them against words. */
 export function createMatcher<Item>(
   entries: readonly SearchEntry<Item>[],
 ): (words: readonly Word[]) => Match<Item>[] {
-  let vocabulary: Vocabulary<Occurrence<Item>> | undefined;
+  const vocabulary = buildVocabulary(entries);
   return (words) => {
     if (words.length === 0) return [];
-    vocabulary ??= buildVocabulary(entries);
     const matches = matchWord(vocabulary, joinWords(words));
     if (words.length > 1) {
       for (const match of matchEachWord(vocabulary, words)) keepBest(matches, match);
