@@ -12,7 +12,8 @@ export async function publishSampleContent(
   const directory = await mkdtemp(path.join(tmpdir(), 'raseef-sample-'));
   try {
     await writeSampleContent(directory, new Date());
-    const result = await runContentCommand(['publish', directory], databaseUrl, variant);
+    const commandArguments = ['publish', directory, '--as', 'Developer'];
+    const result = await runContentCommand(commandArguments, databaseUrl, variant);
     if (result.exitCode !== 0) throw new Error(result.output);
   } finally {
     await rm(directory, { recursive: true, force: true });

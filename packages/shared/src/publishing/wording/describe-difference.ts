@@ -12,7 +12,7 @@ import type {
 import { getFieldLabel, PART_LABELS } from './field-labels';
 import {
   createText,
-  formatCairoDateTime,
+  formatReadableDate,
   isolateText,
   joinList,
   quoteText,
@@ -33,11 +33,12 @@ export const ACTION_LABELS: Record<DifferenceAction, LocalizedText> = {
 };
 
 const WORDS = {
-  en: { arrow: '→', none: 'none', yes: 'yes', no: 'no', edited: 'edited', separator: '; ' },
+  en: { arrow: '→', none: 'none', yes: 'yes', no: 'no', edited: 'edited', separator: ' · ' },
   ar: { arrow: '←', none: 'لا يوجد', yes: 'نعم', no: 'لا', edited: '(تعديل)', separator: '؛ ' },
 };
 const REORDERED_TEXT = { en: 'The order of the rows', ar: 'ترتيب الصفوف' };
 const MAX_COMPARED_LENGTH = 200;
+const MAX_LISTED_ITEMS = 8;
 
 /** The amount is the whole point of these records, so it needs no field label. */
 const UNLABELLED_FIELD_NAMES = ['priceEGP', 'amountEGP'];
@@ -59,13 +60,14 @@ function formatValue(field: Field, value: unknown, context: Context): string {
     case 'reference':
       return getReferenceName(bundle, field.collection, value as string, language);
     case 'dateTime':
-      return isolateText(formatCairoDateTime(value as string), language);
+      return formatReadableDate(value as string, language);
     case 'text':
     case 'markdown':
       return quoteText(value as string, language);
     case 'list': {
       const items = (value as unknown[]).map((item) => formatValue(field.item, item, context));
-      return field.item.type === 'mediaUrl' ? String(items.length) : joinList(items, language);
+      const isCounted = field.item.type === 'mediaUrl' || items.length > MAX_LISTED_ITEMS;
+      return isCounted ? String(items.length) : joinList(items, language);
     }
     default: {
       if (!isPlainRecord(value)) return isolateText(String(value), language);
@@ -99,7 +101,10 @@ function listFacts({ part, before, after }: Difference, context: Context): strin
     const value = (after ?? before)?.[name];
     const isKeyFact = KEY_FACT_TYPES.includes(field.type) || KEY_FACT_LIST_NAMES.includes(name);
     const isEmpty = value === undefined || isSameJson(value, []);
-    return isKeyFact && !isEmpty ? [label + formatValue(field, value, context)] : [];
+    if (!isKeyFact || isEmpty) return [];
+    const isSelfExplanatory =
+      field.type === 'enum' || name === 'lineId' || (part === 'notices' && field.type === 'list');
+    return [(isSelfExplanatory ? '' : label) + formatValue(field, value, context)];
   });
 }
 

@@ -42,6 +42,16 @@ export function formatCairoDateTime(isoText: string): string {
   return hasTimeOfDay(isoText) ? `${date} ${formatCairoClockTime(instant)}` : date;
 }
 
+const DATE_LOCALES: Record<Language, string> = { en: 'en-GB', ar: 'ar-EG-u-nu-latn' };
+
+/** `1 March 2027, 14:30`, in Cairo time. The month is a word, so it cannot be taken for the day. */
+export function formatReadableDate(isoText: string, language: Language): string {
+  const [day, ...time] = formatCairoDateTime(isoText).split(' ');
+  const options = { dateStyle: 'long', timeZone: 'UTC' } as const;
+  const date = new Date(`${day}T00:00Z`).toLocaleDateString(DATE_LOCALES[language], options);
+  return joinList([date, ...time], language);
+}
+
 export function hasArabicLetters(text: string): boolean {
   return /[\u0621-\u064A]/.test(text);
 }

@@ -10,7 +10,7 @@ import {
 } from '../../bundle';
 import type { JsonRecord, PartName } from '../contracts';
 import { PART_LABELS } from './field-labels';
-import { formatCairoDateTime, isolateText, joinList, truncateText } from './localized-text';
+import { formatReadableDate, isolateText, joinList, truncateText } from './localized-text';
 import { getValueLabel } from './value-labels';
 
 const TITLE_FIELD_NAMES = ['title', 'name', 'violation', 'company', 'caption', 'label', 'id'];
@@ -64,7 +64,7 @@ function getPriceLabel(
     qualifiers.push(category ? getLocalized(category, 'name', language) : price.category);
   }
   if (price.validFrom !== undefined) {
-    const date = isolateText(formatCairoDateTime(price.validFrom), language);
+    const date = formatReadableDate(price.validFrom, language);
     qualifiers.push(language === 'ar' ? `من ${date}` : `from ${date}`);
   }
   const title = getPriceTitle(price, language);

@@ -1,0 +1,88 @@
+import { Badge, Group, MultiSelect, Text, type ComboboxItem } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import {
+  createPlaceSearch,
+  getBundleIndex,
+  getLocalized,
+  type Bundle,
+  type Language,
+} from '@raseef/shared';
+import { getFieldLabel, getReferenceName } from '@raseef/shared/publishing';
+import type { ReactElement } from 'react';
+import { useLocale } from '../../i18n/i18n';
+
+interface StationsInputProps {
+  bundle: Bundle;
+  description: string | undefined;
+  error: string | undefined;
+  autoFocus: boolean;
+  maxValues: number | undefined;
+  value: string[];
+  onChange: (stationIds: string[]) => void;
+}
+
+function StationOption({ bundle, stationId }: { bundle: Bundle; stationId: string }): ReactElement {
+  const { language } = useLocale();
+  const lineIds = getBundleIndex(bundle).stationsById.get(stationId)?.lineIds ?? [];
+  return (
+    <Group gap="0 8px" w="100%">
+      <Text fw={600}>{getReferenceName(bundle, 'stations', stationId, language)}</Text>
+      <Text size="sm" me="auto">
+        {getReferenceName(bundle, 'stations', stationId, language === 'ar' ? 'en' : 'ar')}
+      </Text>
+      {bundle.lines
+        .filter(({ id }) => lineIds.includes(id))
+        .map((line) => (
+          <Badge
+            key={line.id}
+            color={line.colour}
+            title={getLocalized(line, 'name', language)}
+            size="lg"
+            circle
+            autoContrast
+          >
+            {line.number}
+          </Badge>
+        ))}
+    </Group>
+  );
+}
+
+function createOptions(stationIds: string[], bundle: Bundle, language: Language): ComboboxItem[] {
+  return [...new Set(stationIds)].map((id) => ({
+    value: id,
+    label: getReferenceName(bundle, 'stations', id, language),
+  }));
+}
+
+/** Finds stations with the riders' own search: either script, old names and typing mistakes. */
+export function StationsInput({ bundle, ...inputProps }: StationsInputProps): ReactElement {
+  const { t, language } = useLocale();
+  const [isOpen, dropdown] = useDisclosure();
+  const allIds = bundle.stations.map(({ id }) => id);
+
+  function findOptions({ search }: { search: string }): ComboboxItem[] {
+    const matches = createPlaceSearch(bundle).search(search);
+    const ids = search.trim() === '' ? allIds : matches.map(({ stationId }) => stationId);
+    const unpickedIds = ids.filter((id) => !inputProps.value.includes(id));
+    return createOptions(unpickedIds, bundle, language);
+  }
+
+  return (
+    <MultiSelect
+      {...inputProps}
+      label={getFieldLabel('stationIds', language)}
+      placeholder={t('notices.searchStations')}
+      nothingFoundMessage={t('notices.noStations')}
+      data={createOptions(allIds, bundle, language)}
+      searchable
+      filter={findOptions}
+      renderOption={({ option }) => <StationOption bundle={bundle} stationId={option.value} />}
+      dropdownOpened={isOpen}
+      onDropdownOpen={dropdown.open}
+      onDropdownClose={dropdown.close}
+      onOptionSubmit={dropdown.close}
+      comboboxProps={{ withinPortal: false, shadow: 'md' }}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { Group, Input, TextInput } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { useLocale } from '../../../i18n/i18n';
+
+interface DateTimeInputProps {
+  label: string;
+  description: string;
+  error: string | undefined;
+  /** ISO 8601 with no offset, which the bundle reads as Cairo time in any browser's zone. */
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function DateTimeInput({ value, onChange, ...wrapper }: DateTimeInputProps): ReactElement {
+  const { t } = useLocale();
+  const [day = '', time = ''] = value.split('T');
+  const isInvalid = wrapper.error !== undefined;
+  const setValue = (newDay: string, newTime: string): void =>
+    onChange(newTime === '' ? newDay : `${newDay}T${newTime}`);
+  return (
+    <Input.Wrapper {...wrapper} labelElement="div" role="group" aria-label={wrapper.label}>
+      <Group gap="xs" mb={4}>
+        <TextInput
+          type="date"
+          flex="3 1 9.5rem"
+          aria-label={t('form.day')}
+          aria-description={wrapper.error ?? wrapper.description}
+          error={isInvalid}
+          value={day}
+          onChange={(event) => setValue(event.target.value, time)}
+        />
+        <TextInput
+          type="time"
+          flex="2 1 8rem"
+          aria-label={t('form.time')}
+          error={isInvalid}
+          value={time}
+          onChange={(event) => setValue(day, event.target.value)}
+        />
+      </Group>
+    </Input.Wrapper>
+  );
+}
