@@ -15,7 +15,7 @@ import {
 import { Argument, type Command } from 'commander';
 import { MediaStore } from '../modules/media/media-store';
 import { ReleaseStore } from '../modules/releases/release-store';
-import { findExportedVersion, formatJson, readJsonObject, resolveUserPath } from './json-files';
+import { findExportedVersion, readJsonObject, resolveUserPath } from './json-files';
 import { importLocalMedia } from './local-media';
 import {
   addPublishingCommand,
@@ -55,7 +55,7 @@ function showRecords(collection: CollectionName, key: string | undefined): Promi
     const bundle = await services.get(ReleaseStore).getLatestBundle();
     if (key !== undefined) {
       const record = getRecord(bundle, collection, key);
-      process.stdout.write(formatJson({ bundleVersion: bundle.bundleVersion, ...record }));
+      console.log(JSON.stringify({ bundleVersion: bundle.bundleVersion, ...record }, null, 2));
       return;
     }
     for (const record of bundle[collection]) {
