@@ -1,4 +1,5 @@
 export * from './bundle';
+export * from './channels';
 export * from './collections';
 export * from './fares';
 export * from './format';

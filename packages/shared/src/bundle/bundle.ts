@@ -91,3 +91,12 @@ export type Config = InferRecord<typeof configFields> & { transferMinutes: numbe
 
 /** A validated bundle, with defaults applied and unknown fields removed. */
 export type Bundle = InferRecord<typeof headerFields> & { config: Config } & Collections;
+
+/** Completes JSON that `parseBundle` has accepted. It validates nothing. */
+export function applyBundleDefaults(validJson: Partial<Bundle>): Bundle {
+  return {
+    ...Object.fromEntries(OPTIONAL_COLLECTION_NAMES.map((name) => [name, []])),
+    ...validJson,
+    config: { transferMinutes: DEFAULT_TRANSFER_MINUTES, ...validJson.config },
+  } as Bundle;
+}

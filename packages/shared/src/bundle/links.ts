@@ -23,3 +23,13 @@ export function isRelativeMediaUrl(url: string): boolean {
 export function isMediaUrl(url: string): boolean {
   return HTTP_URL.test(url) || isRelativeMediaUrl(url);
 }
+
+/** The host of an http(s) URL without `www.`, or undefined for any other URL. */
+export function getUrlHost(url: string): string | undefined {
+  return /^https?:\/\/(?:[^/\\?#]*@)?(?:www\.)?([^/\\?#]+)/i.exec(url)?.[1];
+}
+
+/** What a rider would dial or paste: the number, the mail address or the whole web address. */
+export function getLinkAddress(url: string): string {
+  return url.replace(/^(?:tel|mailto):([^?]*).*$/i, '$1');
+}

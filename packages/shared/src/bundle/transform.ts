@@ -1,11 +1,6 @@
 import 'reflect-metadata';
 import { Expose, plainToInstance, Type, type ClassConstructor } from 'class-transformer';
-import {
-  bundleFields,
-  DEFAULT_TRANSFER_MINUTES,
-  OPTIONAL_COLLECTION_NAMES,
-  type Bundle,
-} from './bundle';
+import { applyBundleDefaults, bundleFields, type Bundle } from './bundle';
 import type { Field, RecordFields } from './fields';
 
 function getNestedFields(definition: Field): RecordFields | undefined {
@@ -33,13 +28,7 @@ let bundleClass: ClassConstructor<object> | undefined;
 /** Copies the declared fields of JSON that passed `validateFields`, and applies the defaults. */
 export function transformBundle(json: object): Bundle {
   bundleClass ??= createRecordClass(bundleFields);
-  const declared: Partial<Bundle> = plainToInstance(bundleClass, json, {
-    strategy: 'excludeAll',
-    exposeUnsetFields: false,
-  });
-  return {
-    ...Object.fromEntries(OPTIONAL_COLLECTION_NAMES.map((name) => [name, []])),
-    ...declared,
-    config: { transferMinutes: DEFAULT_TRANSFER_MINUTES, ...declared.config },
-  } as Bundle;
+  return applyBundleDefaults(
+    plainToInstance(bundleClass, json, { strategy: 'excludeAll', exposeUnsetFields: false }),
+  );
 }

@@ -1,6 +1,7 @@
 import { isIsoDateTime } from '../time/iso-date';
 import type {
   Field,
+  InferRecord,
   NumberRange,
   RecordFields,
   ReferencedCollection,
@@ -150,4 +151,12 @@ export function validateFields(
   const problems: Problem[] = [];
   validateValue({ type: 'record', fields, isOptional: false }, value, '', { knownIds, problems });
   return problems;
+}
+
+/** A type guard for a record whose `fields` contain no references. */
+export function matchesFields<Fields extends RecordFields>(
+  fields: Fields,
+  value: unknown,
+): value is InferRecord<Fields> {
+  return validateFields(fields, value, { stations: new Set(), lines: new Set() }).length === 0;
 }

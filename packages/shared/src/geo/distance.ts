@@ -10,6 +10,9 @@ export interface StationDistance {
   distanceMetres: number;
 }
 
+/** A rider further than this from every station is outside the area that the metro serves. */
+export const MAX_NETWORK_DISTANCE_METRES = 30_000;
+
 const EARTH_RADIUS_METRES = 6_371_000;
 
 function toRadians(degrees: number): number {

@@ -58,3 +58,10 @@ export function fromCairoDateTime({ year, month, day, hour, minute }: CairoDateT
   const wallClockMs = Date.UTC(year, month - 1, day, hour, minute);
   return new Date(wallClockMs - getOffsetMs(wallClockMs - SUMMER_OFFSET_MS));
 }
+
+/** Calendar days in Cairo from `start` to `end`: 0 on the same date and 1 on the next. */
+export function countCairoDays(start: Date, end: Date): number {
+  const getDayNumber = (instant: Date): number =>
+    Math.floor((instant.getTime() + getOffsetMs(instant.getTime())) / DAY_MS);
+  return getDayNumber(end) - getDayNumber(start);
+}

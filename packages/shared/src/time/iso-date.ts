@@ -65,3 +65,10 @@ export function formatCairoClockTime(instant: Date): string {
   const { hour, minute } = toCairoDateTime(instant);
   return `${padTwoDigits(hour)}:${padTwoDigits(minute)}`;
 }
+
+export function sortNewestFirst<Item extends { date: string }>(items: readonly Item[]): Item[] {
+  return items
+    .map((item) => ({ item, dateMs: parseStartInstant(item.date).getTime() }))
+    .sort((left, right) => right.dateMs - left.dateMs)
+    .map(({ item }) => item);
+}
