@@ -97,8 +97,8 @@ export const eslintConfig = [
     },
   },
   {
-    // jest.mock factories are hoisted above imports, so they load modules with require().
-    files: TEST_FILES,
+    // Metro and Jest load CommonJS, and jest.mock factories are hoisted above imports.
+    files: [...TEST_FILES, '**/*.cjs', '**/{metro,jest}.config.js'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 ];
