@@ -1,0 +1,61 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/tokens';
+import { ContentRefreshControl } from './ContentRefreshControl';
+import { Column } from './Layout';
+import { useContentPadding } from './ScreenFrame';
+import { SCROLL_PROPS } from './ScrollArea';
+
+interface ItemListProps<Item> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  /** Cells are recycled, so state inside an item needs a `key`. */
+  renderItem: (item: Item) => ReactElement;
+  /** Separates the recycling pools of items that look different. */
+  getItemType?: (item: Item) => string;
+  header?: ReactNode;
+  empty: ReactElement;
+  isRefreshable?: boolean;
+  /** The list returns to its top when this changes. */
+  scrollResetKey?: string;
+}
+
+const MAINTAIN_NO_POSITION = { disabled: true };
+
+/** The one virtualized list. */
+export function ItemList<Item>({
+  items,
+  getKey,
+  renderItem,
+  getItemType,
+  header,
+  empty,
+  isRefreshable = true,
+  scrollResetKey,
+}: ItemListProps<Item>): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
+
+  return (
+    <FlashList
+      {...SCROLL_PROPS}
+      ref={listRef}
+      data={items}
+      keyExtractor={getKey}
+      getItemType={getItemType}
+      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : undefined}
+      ListEmptyComponent={empty}
+      contentContainerStyle={useContentPadding()}
+      refreshControl={isRefreshable ? <ContentRefreshControl /> : undefined}
+      // Search results are reordered, and the best one must stay at the top.
+      maintainVisibleContentPosition={MAINTAIN_NO_POSITION}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.lg },
+  item: { paddingBottom: spacing.sm },
+});

@@ -1,0 +1,73 @@
+import { createTranslationHook } from './messages';
+
+export const useCommonText = createTranslationHook('common', {
+  appName: { en: 'Raseef', ar: 'رصيف' },
+  back: { en: 'Back', ar: 'رجوع' },
+  close: { en: 'Close', ar: 'إغلاق' },
+  cancel: { en: 'Cancel', ar: 'إلغاء' },
+  save: { en: 'Save', ar: 'حفظ' },
+  delete: { en: 'Delete', ar: 'حذف' },
+  deleted: { en: 'Deleted', ar: 'تم الحذف' },
+  deleteNamed: { en: 'Delete {{name}}', ar: 'حذف {{name}}' },
+  deleteQuestion: { en: 'Delete “{{name}}”?', ar: 'هل تريد حذف «{{name}}»؟' },
+  retry: { en: 'Retry', ar: 'إعادة المحاولة' },
+  share: { en: 'Share', ar: 'مشاركة' },
+  copy: { en: 'Copy', ar: 'نسخ' },
+  copied: { en: 'Copied', ar: 'تم النسخ' },
+  copyFailed: { en: 'Could not copy. Try again.', ar: 'تعذّر النسخ. حاول مرة أخرى.' },
+  all: { en: 'All', ar: 'الكل' },
+  loading: { en: 'Loading…', ar: 'جارٍ التحميل…' },
+  unavailable: { en: 'Unavailable', ar: 'غير متاح' },
+  clearSearch: { en: 'Clear search', ar: 'مسح البحث' },
+  noResults: { en: 'No results', ar: 'لا توجد نتائج' },
+  noResultsHint: {
+    en: 'Try another spelling, in Arabic or English.',
+    ar: 'جرّب كتابتها بطريقة أخرى، بالعربية أو بالإنجليزية.',
+  },
+  resultCount: {
+    en: { one: '1 result', other: '{{count}} results' },
+    ar: { one: 'نتيجة واحدة', two: 'نتيجتان', few: '{{count}} نتائج', many: '{{count}} نتيجة' },
+  },
+  nothingPublished: { en: 'Nothing here yet', ar: 'لم يُنشر شيء هنا بعد' },
+  nothingPublishedHint: {
+    en: 'It will appear here as soon as the metro publishes it.',
+    ar: 'سيظهر المحتوى هنا فور أن تنشره إدارة المترو.',
+  },
+  saveFailed: {
+    en: 'Could not save. Free some space on your phone and try again.',
+    ar: 'تعذّر الحفظ. وفّر بعض المساحة على هاتفك ثم حاول مرة أخرى.',
+  },
+  deleteFailed: { en: 'Could not delete. Try again.', ar: 'تعذّر الحذف. حاول مرة أخرى.' },
+  linkFailed: {
+    en: 'No app on this phone can open this',
+    ar: 'لا يوجد على هاتفك تطبيق يفتح هذا الرابط',
+  },
+  expandSheet: { en: 'Expand the panel', ar: 'تكبير اللوحة' },
+  collapseSheet: { en: 'Collapse the panel', ar: 'تصغير اللوحة' },
+  openInBrowser: { en: 'Open in browser', ar: 'فتح في المتصفح' },
+  pageFailed: { en: 'The page could not be opened', ar: 'تعذّر فتح الصفحة' },
+  pageFailedHint: {
+    en: 'It needs an internet connection.',
+    ar: 'تحتاج هذه الصفحة إلى اتصال بالإنترنت.',
+  },
+  notFound: { en: 'We could not find that', ar: 'لم نجد ما تبحث عنه' },
+  notFoundHint: {
+    en: 'The link may be old, or what it led to has been removed.',
+    ar: 'ربما يكون الرابط قديمًا، أو حُذف ما كان يؤدي إليه.',
+  },
+  goHome: { en: 'Go to Home', ar: 'العودة إلى الرئيسية' },
+  offline: { en: 'Offline. Showing saved content.', ar: 'لا يوجد اتصال. نعرض المحتوى المحفوظ.' },
+  checkNow: { en: 'Check now', ar: 'تحديث الآن' },
+  checking: { en: 'Checking…', ar: 'جارٍ التحديث…' },
+  lastChecked: { en: 'Last checked {{age}}', ar: 'آخر تحديث {{age}}' },
+  updated: { en: 'Content updated', ar: 'تم تحديث المحتوى' },
+  unchanged: { en: 'Everything is up to date', ar: 'لديك أحدث محتوى' },
+  rejected: {
+    en: 'The update could not be used. Your saved content was kept.',
+    ar: 'تعذّر استخدام التحديث، واحتفظنا بالمحتوى المحفوظ.',
+  },
+  unreachable: {
+    en: 'Could not connect. Your saved content was kept.',
+    ar: 'تعذّر الاتصال، واحتفظنا بالمحتوى المحفوظ.',
+  },
+});
