@@ -1,0 +1,3 @@
+export { HomeNotices } from './components/HomeNotices';
+export { ServiceStatusRow } from './components/ServiceStatusRow';
+export { NoticesScreen } from './screen/NoticesScreen';

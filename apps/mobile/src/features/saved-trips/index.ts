@@ -1,0 +1,3 @@
+export { SavedTripList } from './components/SavedTripList';
+export { SavedTripShortcuts } from './components/SavedTripShortcuts';
+export { SaveTripButton } from './components/SaveTripButton';

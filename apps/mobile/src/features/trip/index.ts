@@ -1,0 +1,2 @@
+export { HomePlannerCard } from './components/HomePlannerCard';
+export { TripScreen } from './screen/TripScreen';
