@@ -1,0 +1,1 @@
+export { LandmarksScreen } from './screen/LandmarksScreen';

@@ -1,0 +1,1 @@
+export { NearestScreen } from './screen/NearestScreen';

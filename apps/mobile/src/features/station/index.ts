@@ -1,0 +1,2 @@
+export { FavouriteStations } from './components/FavouriteStations';
+export { StationScreen } from './screen/StationScreen';
