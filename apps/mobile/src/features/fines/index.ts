@@ -1,0 +1,1 @@
+export { FinesScreen } from './screen/FinesScreen';

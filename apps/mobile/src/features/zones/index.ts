@@ -1,0 +1,1 @@
+export { ZonesScreen } from './screen/ZonesScreen';
