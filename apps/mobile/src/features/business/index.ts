@@ -1,0 +1,1 @@
+export { AdvertisingScreen, CommercialScreen } from './screen/BusinessScreens';

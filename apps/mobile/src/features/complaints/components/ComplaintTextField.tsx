@@ -1,0 +1,55 @@
+import { useCallback, useEffect, useRef, type ReactElement, type RefObject } from 'react';
+import { Keyboard, ScrollView, TextInput, View } from 'react-native';
+import { TextField } from '../../../components/ui/TextField';
+import { useComplaintText } from '../messages';
+import { COMPLAINT_LIMITS, findLengthError, type ComplaintField } from '../model/complaint-rules';
+
+interface ComplaintTextFieldProps {
+  field: ComplaintField;
+  value: string;
+  showsErrors: boolean;
+  /** The scroll view of which this field is a direct child. */
+  scrollRef: RefObject<ScrollView | null>;
+  onChange: (value: string) => void;
+}
+
+export function ComplaintTextField({
+  field,
+  value,
+  showsErrors,
+  scrollRef,
+  onChange,
+}: ComplaintTextFieldProps): ReactElement {
+  const t = useComplaintText();
+  const inputRef = useRef<TextInput>(null);
+  const offsetRef = useRef(0);
+  const lengthError = findLengthError(field, value);
+  const isErrorShown = lengthError && (showsErrors || lengthError.key === 'tooLong');
+
+  // iOS does not scroll a multiline field clear of the keyboard by itself.
+  const scrollIntoView = useCallback(() => {
+    if (inputRef.current?.isFocused() && Keyboard.isVisible())
+      scrollRef.current?.scrollTo({ y: offsetRef.current });
+  }, [scrollRef]);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', scrollIntoView);
+    return () => subscription.remove();
+  }, [scrollIntoView]);
+
+  return (
+    <View onLayout={({ nativeEvent }) => (offsetRef.current = nativeEvent.layout.y)}>
+      <TextField
+        ref={inputRef}
+        label={t(field)}
+        value={value}
+        multiline={field === 'text'}
+        placeholder={field === 'text' ? t('textPlaceholder') : undefined}
+        maxCharacterCount={COMPLAINT_LIMITS[field].max}
+        error={isErrorShown ? t(lengthError.key, { count: lengthError.limit }) : undefined}
+        onFocus={scrollIntoView}
+        onChangeText={onChange}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+export { ComplaintsScreen } from './screen/ComplaintsScreen';
+export { PortalScreen } from './screen/PortalScreen';

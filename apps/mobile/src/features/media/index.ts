@@ -1,0 +1,2 @@
+export { MediaScreen } from './screen/MediaScreen';
+export { VideoScreen } from './screen/VideoScreen';

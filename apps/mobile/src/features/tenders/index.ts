@@ -1,0 +1,3 @@
+export { DownloadsScreen } from './screen/DownloadsScreen';
+export { TenderScreen } from './screen/TenderScreen';
+export { TendersScreen } from './screen/TendersScreen';

@@ -1,0 +1,73 @@
+import { createTranslationHook } from '../../i18n/messages';
+
+export const useTenderText = createTranslationHook('tenders', {
+  search: { en: 'Title or reference', ar: 'ابحث بالعنوان أو بالرقم' },
+  status: { en: 'Status', ar: 'الحالة' },
+  open: { en: 'Open', ar: 'مفتوحة' },
+  closed: { en: 'Closed', ar: 'مغلقة' },
+  awarded: { en: 'Awarded', ar: 'تمت الترسية' },
+  noneWithStatus: { en: 'No tenders have this status', ar: 'لا توجد مناقصات بهذه الحالة' },
+  tender: { en: 'Tender', ar: 'تفاصيل المناقصة' },
+  notFound: { en: 'Tender not found', ar: 'المناقصة غير موجودة' },
+  closingDate: { en: 'Closing date, Cairo time', ar: 'آخر موعد بتوقيت القاهرة' },
+  endOfDay: { en: '{{date}}, end of day', ar: '{{date}}، حتى نهاية اليوم' },
+  documentPrice: { en: 'Document price', ar: 'ثمن كراسة الشروط' },
+  daysLeft: {
+    en: { one: '1 day left', other: '{{count}} days left' },
+    ar: {
+      one: 'بقي يوم واحد',
+      two: 'بقي يومان',
+      few: 'بقيت {{count}} أيام',
+      many: 'بقي {{count}} يومًا',
+      other: 'بقي {{count}} يوم',
+    },
+  },
+  hoursLeft: {
+    en: { one: '1 hour left', other: '{{count}} hours left' },
+    ar: {
+      one: 'بقيت ساعة واحدة',
+      two: 'بقيت ساعتان',
+      few: 'بقيت {{count}} ساعات',
+      many: 'بقيت {{count}} ساعة',
+    },
+  },
+  underAnHourLeft: { en: 'Under an hour left', ar: 'بقي أقل من ساعة' },
+  addToCalendar: { en: 'Add to calendar', ar: 'إضافة إلى التقويم' },
+  eventTitle: { en: 'Tender closes: {{title}}', ar: 'آخر موعد للمناقصة: {{title}}' },
+  calendarFailed: { en: 'Could not open the calendar.', ar: 'تعذّر فتح التقويم.' },
+  files: { en: 'Files', ar: 'الملفات' },
+  noFiles: { en: 'This tender has no files', ar: 'لا توجد ملفات لهذه المناقصة' },
+  download: { en: 'Download', ar: 'تنزيل' },
+  downloadNew: { en: 'Download the new version', ar: 'تنزيل النسخة الجديدة' },
+  downloading: { en: 'Downloading: {{percent}}%', ar: 'جارٍ التنزيل: {{percent}}%' },
+  downloaded: { en: 'Downloaded', ar: 'تم التنزيل' },
+  replaced: { en: 'Replaced since you downloaded it', ar: 'استُبدل الملف بعد أن نزّلته' },
+  withdrawn: { en: 'No longer published', ar: 'لم يعد منشورًا' },
+  openFile: { en: 'Open file', ar: 'فتح الملف' },
+  noViewer: {
+    en: 'No app on this phone can open this file.',
+    ar: 'لا يوجد على هاتفك تطبيق يفتح هذا الملف.',
+  },
+  fileGone: {
+    en: 'The file is no longer on this phone. Download it again.',
+    ar: 'لم يعد الملف موجودًا على هاتفك. نزّله من جديد.',
+  },
+  shareFailed: { en: 'Could not share the file.', ar: 'تعذّرت مشاركة الملف.' },
+  cancelled: { en: 'Download cancelled', ar: 'أُلغي التنزيل' },
+  failed: { en: 'The download failed', ar: 'لم يكتمل التنزيل' },
+  failedHint: {
+    en: 'Check your connection and try again.',
+    ar: 'تأكد من اتصالك بالإنترنت ثم حاول مرة أخرى.',
+  },
+  noSpace: { en: 'Not enough free space', ar: 'المساحة على هاتفك غير كافية' },
+  noSpaceHint: {
+    en: 'This download needs {{size}} free.',
+    ar: 'يحتاج التنزيل إلى {{size}} خالية.',
+  },
+  downloads: { en: 'Downloaded files', ar: 'الملفات التي نزّلتها' },
+  noDownloads: { en: 'No downloaded files', ar: 'لم تنزّل أي ملف بعد' },
+  noDownloadsHint: {
+    en: 'Files that you download from a tender stay here to read offline.',
+    ar: 'ما تنزّله من ملفات المناقصات يبقى هنا لتقرأه دون إنترنت.',
+  },
+});
