@@ -1,0 +1,1 @@
+export { AdvertisingScreen as default } from '../src/features/business';

@@ -1,0 +1,1 @@
+export { CommercialScreen as default } from '../src/features/business';

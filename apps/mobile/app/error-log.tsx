@@ -1,0 +1,1 @@
+export { ErrorLogScreen as default } from '../src/features/settings';

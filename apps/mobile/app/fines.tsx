@@ -1,0 +1,1 @@
+export { FinesScreen as default } from '../src/features/fines';

@@ -1,0 +1,1 @@
+export { TenderScreen as default } from '../../src/features/tenders';

@@ -1,0 +1,40 @@
+import { createTranslationHook } from '../../i18n/messages';
+
+export const useSettingsText = createTranslationHook('settings', {
+  display: { en: 'Display', ar: 'العرض' },
+  language: { en: 'Language', ar: 'اللغة' },
+  theme: { en: 'Theme', ar: 'المظهر' },
+  system: { en: 'Automatic', ar: 'تلقائي' },
+  light: { en: 'Light', ar: 'فاتح' },
+  dark: { en: 'Dark', ar: 'داكن' },
+  textSize: { en: 'Text size', ar: 'حجم الخط' },
+  phoneTextSize: { en: 'As on the phone', ar: 'حسب إعدادات الهاتف' },
+  trips: { en: 'Trips', ar: 'الرحلات' },
+  content: { en: 'Content', ar: 'المحتوى' },
+  contentVersion: { en: 'Version {{version}}', ar: 'الإصدار {{version}}' },
+  published: { en: 'Published {{date}}', ar: 'نُشر في {{date}}' },
+  about: { en: 'Privacy and about', ar: 'الخصوصية وعن التطبيق' },
+  privacy: { en: 'Privacy', ar: 'الخصوصية' },
+  privacyHint: { en: 'No account, no tracking', ar: 'بلا حساب وبلا تتبّع' },
+  credits: { en: 'Credits', ar: 'المصادر والتراخيص' },
+  appVersion: { en: 'Raseef {{version}}', ar: 'رصيف {{version}}' },
+  dataCredits: { en: 'Data', ar: 'البيانات' },
+  designCredits: { en: 'Type and icons', ar: 'الخط والأيقونات' },
+  typeCredit: {
+    en: 'IBM Plex Sans Arabic, under the SIL Open Font License.',
+    ar: 'خط IBM Plex Sans Arabic بترخيص SIL للخطوط المفتوحة.',
+  },
+  iconCredit: {
+    en: 'Lucide icons, under the ISC License.',
+    ar: 'أيقونات Lucide بترخيص ISC المفتوح.',
+  },
+  errorLog: { en: 'Error log', ar: 'سجل الأخطاء' },
+  errorLogHint: { en: 'Kept on this phone only', ar: 'محفوظ على هاتفك فقط' },
+  noErrors: { en: 'No errors recorded', ar: 'لم تُسجَّل أي أخطاء' },
+  deleteData: { en: 'Delete my data', ar: 'حذف بياناتي' },
+  deleteDataQuestion: {
+    en: 'This deletes your saved trips, favourites, zone history, complaint drafts, downloads, settings and error log from this phone. It cannot be undone.',
+    ar: 'سيُحذف من هاتفك ما حفظته من رحلات ومحطات مفضلة وحسابات مناطق ومسودات شكاوى وملفات، مع الإعدادات وسجل الأخطاء. لا يمكن التراجع عن ذلك.',
+  },
+  dataDeleted: { en: 'Your data was deleted', ar: 'تم حذف بياناتك' },
+});

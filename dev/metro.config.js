@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@raseef/config/metro');
+
+module.exports = createMetroConfig(__dirname);
