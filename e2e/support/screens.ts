@@ -1,0 +1,41 @@
+/** The screens that exist whatever the content. */
+export const SECTION_PATHS = [
+  '/',
+  '/trip',
+  '/map',
+  '/settings',
+  '/nearest',
+  '/landmarks',
+  '/info',
+  '/fines',
+  '/accessibility',
+  '/safety',
+  '/subscriptions',
+  '/zones',
+  '/projects',
+  '/tenders',
+  '/commercial',
+  '/advertising',
+  '/media',
+  '/contact',
+  '/complaints',
+  '/notices',
+  '/downloads',
+  '/privacy',
+  '/credits',
+  '/error-log',
+  '/no-such-page',
+];
+
+/** Every screen, with the longest station names of the sample content. */
+export const SAMPLE_PATHS = [
+  ...SECTION_PATHS,
+  '/trip?from=new-el-marg&to=rod-el-farag-corridor',
+  '/zones?from=new-el-marg&to=rod-el-farag-corridor',
+  '/station/cairo-university',
+  '/station/khalafawy',
+  '/article/new-trains',
+  '/article/on-the-platform',
+  '/tenders/escalator-maintenance',
+  '/video/new-train-tour',
+];
