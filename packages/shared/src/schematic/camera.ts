@@ -7,10 +7,13 @@ export interface Camera extends Point {
   scale: number;
 }
 
-export const MAX_MAP_SCALE = 5;
+export interface ScaleRange {
+  min: number;
+  max: number;
+}
 
 const MIN_SYMBOL_SCALE = 0.5;
-const MAX_SYMBOL_SCALE = 1.4;
+export const MAX_SYMBOL_SCALE = 1.4;
 const SYMBOL_GROWTH_EXPONENT = 0.22;
 
 /** Screen points per symbol unit. Symbols grow much more slowly than the distances between them. */
@@ -35,9 +38,14 @@ export function clampCamera({ x, y, scale }: Camera, bounds: Box): Camera {
 }
 
 /** Scales by `factor` about `focus`, which is in screen points from the viewport's centre. */
-export function zoomCamera(camera: Camera, factor: number, focus: Point, minScale: number): Camera {
+export function zoomCamera(
+  camera: Camera,
+  factor: number,
+  focus: Point,
+  range: ScaleRange,
+): Camera {
   'worklet';
-  const scale = Math.min(MAX_MAP_SCALE, Math.max(minScale, camera.scale * factor));
+  const scale = Math.min(range.max, Math.max(range.min, camera.scale * factor));
   const shift = 1 / camera.scale - 1 / scale;
   return { x: camera.x + focus.x * shift, y: camera.y + focus.y * shift, scale };
 }

@@ -8,6 +8,7 @@ export interface Obstacle {
   box: Box;
   /** The obstacle is hidden below this zoom. */
   minZoom: number;
+  isDimmed: boolean;
 }
 
 /** The zoom range in which `offset * zoom` lies between `min` and `max`. */
@@ -31,47 +32,50 @@ function getCrossingZoom(from: Point, to: Point, corner: Point): number {
   return getCrossProduct(corner, direction) / getCrossProduct(from, direction);
 }
 
-function getLastContactZoom(anchor: Point, box: Box, obstacle: Obstacle): number {
-  const left = box.left - obstacle.box.right - SYMBOL_SIZES.clearance;
-  const top = box.top - obstacle.box.bottom - SYMBOL_SIZES.clearance;
-  const right = box.right - obstacle.box.left + SYMBOL_SIZES.clearance;
-  const bottom = box.bottom - obstacle.box.top + SYMBOL_SIZES.clearance;
-  const area = { left, top, right, bottom };
-  const from = subtractPoints(obstacle.from, anchor);
-  const to = subtractPoints(obstacle.to, anchor);
+function getLastContactZoom(from: Point, to: Point, area: Box): number {
   const endZoom = Math.max(getExitZoom(from, area), getExitZoom(to, area));
-  // A segment through `anchor` does not move away as the zoom rises.
-  if (isOnSegment(anchor, obstacle.from, obstacle.to)) return endZoom > 0 ? Infinity : 0;
+  // A segment through the origin does not move away as the zoom rises.
+  if (isOnSegment({ x: 0, y: 0 }, from, to)) return endZoom > 0 ? Infinity : 0;
   // Any other segment last touches a rectangle with one of its ends or at a corner.
-  const clearZoom = Math.max(
+  return Math.max(
     endZoom,
-    getCrossingZoom(from, to, { x: left, y: top }),
-    getCrossingZoom(from, to, { x: right, y: top }),
-    getCrossingZoom(from, to, { x: left, y: bottom }),
-    getCrossingZoom(from, to, { x: right, y: bottom }),
-  );
-  return clearZoom > obstacle.minZoom ? clearZoom : 0;
-}
-
-/** The zoom above which a `box` attached to `anchor` stays clear of all `obstacles`. */
-export function getClearZoom(anchor: Point, box: Box, obstacles: readonly Obstacle[]): number {
-  return obstacles.reduce(
-    (zoom, obstacle) => Math.max(zoom, getLastContactZoom(anchor, box, obstacle)),
-    0,
+    getCrossingZoom(from, to, { x: area.left, y: area.top }),
+    getCrossingZoom(from, to, { x: area.right, y: area.top }),
+    getCrossingZoom(from, to, { x: area.left, y: area.bottom }),
+    getCrossingZoom(from, to, { x: area.right, y: area.bottom }),
   );
 }
 
-/** A cheap test that excludes obstacles which are outside `reach` of `anchor` from `zoom` upwards. */
-export function isWithinReach(
+/** Whether both offsets are beyond one end of `min` to `max`, and stay so as they are scaled up. */
+function staysOutside(first: number, second: number, min: number, max: number): boolean {
+  if (first >= 0 && second >= 0 && first >= max && second >= max) return true;
+  return first <= 0 && second <= 0 && first <= min && second <= min;
+}
+
+/** The zoom, at least `minZoom`, above which a `box` attached to `anchor` clears all `obstacles`. */
+export function getClearZoom(
   anchor: Point,
-  reach: Point,
-  zoom: number,
-  { from, to, box }: Obstacle,
-): boolean {
-  return (
-    (Math.min(from.y, to.y) - anchor.y) * zoom + Math.min(box.top, 0) < reach.y &&
-    (Math.max(from.y, to.y) - anchor.y) * zoom + Math.max(box.bottom, 0) > -reach.y &&
-    (Math.min(from.x, to.x) - anchor.x) * zoom + Math.min(box.left, 0) < reach.x &&
-    (Math.max(from.x, to.x) - anchor.x) * zoom + Math.max(box.right, 0) > -reach.x
-  );
+  box: Box,
+  obstacles: readonly Obstacle[],
+  minZoom: number,
+): number {
+  const { clearance } = SYMBOL_SIZES;
+  let zoom = minZoom;
+  for (const obstacle of obstacles) {
+    const { from, to } = obstacle;
+    const top = box.top - obstacle.box.bottom - clearance;
+    const bottom = box.bottom - obstacle.box.top + clearance;
+    if (staysOutside((from.y - anchor.y) * zoom, (to.y - anchor.y) * zoom, top, bottom)) continue;
+    const left = box.left - obstacle.box.right - clearance;
+    const right = box.right - obstacle.box.left + clearance;
+    if (staysOutside((from.x - anchor.x) * zoom, (to.x - anchor.x) * zoom, left, right)) continue;
+    const contactZoom = getLastContactZoom(
+      subtractPoints(from, anchor),
+      subtractPoints(to, anchor),
+      { left, top, right, bottom },
+    );
+    if (contactZoom === Infinity) return Infinity;
+    if (contactZoom > obstacle.minZoom) zoom = Math.max(zoom, contactZoom);
+  }
+  return zoom;
 }

@@ -24,7 +24,7 @@ export interface DiagramNode {
   station: Station;
   point: Point;
   /** The direction in which each track leaves the station. */
-  exits: { line: Line; angle: number }[];
+  exits: { key: string; line: Line; angle: number }[];
 }
 
 /** The network's geometry in diagram units. Tracks are in running order. */
@@ -62,9 +62,9 @@ export const getDiagram = memoizeByBundle((bundle): Diagram => {
   }
   const tracks = [...tracksByKey.values()];
   const exitsByStation = groupItems(
-    tracks.flatMap(({ line, fromId, toId, points }) => [
-      { stationId: fromId, line, angle: getAngle(getItemAt(points, 0), getItemAt(points, 1)) },
-      { stationId: toId, line, angle: getAngle(getItemAt(points, -1), getItemAt(points, -2)) },
+    tracks.flatMap(({ key, line, fromId, toId, points }) => [
+      { stationId: fromId, key, line, angle: getAngle(getItemAt(points, 0), getItemAt(points, 1)) },
+      { stationId: toId, key, line, angle: getAngle(getItemAt(points, -1), getItemAt(points, -2)) },
     ]),
     (exit) => exit.stationId,
   );

@@ -1,6 +1,5 @@
 import type { LabelSide } from '../bundle';
-import { getItemAt } from '../collections';
-import { getClearZoom, isWithinReach, type Obstacle } from './clearance';
+import { getClearZoom, type Obstacle } from './clearance';
 import type { Box, Point, Size } from './geometry';
 import type { MapLabel, MapMark, MapSceneOptions } from './scene-types';
 import { SIDE_DIRECTIONS, SYMBOL_SIZES } from './symbols';
@@ -9,21 +8,28 @@ export interface LabelRequest {
   mark: MapMark;
   text: string;
   side: LabelSide | undefined;
-  isProminent: boolean;
+  tier: 'prominent' | 'onRoute' | 'other';
   /** One line passes through, with no end, fork or crossing. */
   isThroughStop: boolean;
-  isOnRoute: boolean;
+}
+
+interface Anchor {
+  direction: Point;
+  gap: Point;
 }
 
 type TextMetrics = Pick<MapSceneOptions, 'measureText' | 'textScale'>;
 
-/** The first zoom at which a label may show. */
-const EARLIEST_ZOOMS = { prominent: 0.6, onRoute: 1.07, other: 1.42 };
-/** A label leaves its designed side when that side needs this many times its earliest zoom. */
-const MAX_DELAY_FACTOR = 1.5;
+/** A label may show from `earliest`. It leaves its designed side if that is not clear by `latest`. */
+const ZOOM_RANGES: Record<LabelRequest['tier'], { earliest: number; latest: number }> = {
+  prominent: { earliest: 0.56, latest: 0.7 },
+  onRoute: { earliest: 1.07, latest: 2.3 },
+  other: { earliest: 1.42, latest: 2.3 },
+};
 const WRAP_WIDTH = 72;
 const WRAP_WIDTH_WHEN_CENTRED = 50;
 const MARK_GAP = 3.5;
+const EXTRA_GAP = 7;
 const CORNER_GAP = SYMBOL_SIZES.clearance + 0.05;
 /** On a diagonal line a label stays nearly level with its own stop, not with the next one. */
 const DIAGONAL_LINE_GAP = { x: 10, y: -3 };
@@ -37,31 +43,34 @@ function splitInTwo(text: string): string[] {
   return index === undefined ? [text] : [text.slice(0, index), text.slice(index + 1)];
 }
 
-function wrapText(
-  { text, side, isProminent }: LabelRequest,
-  { measureText }: TextMetrics,
-): string[] {
+function wrapText({ text, side, tier }: LabelRequest, { measureText }: TextMetrics): string[] {
+  const isProminent = tier === 'prominent';
   const isCentred = side === 'top' || side === 'bottom';
   if (!isProminent && !isCentred) return [text];
   const maxWidth = isCentred ? WRAP_WIDTH_WHEN_CENTRED : WRAP_WIDTH;
   return measureText(text, isProminent) > maxWidth ? splitInTwo(text) : [text];
 }
 
-function getEarliestZoom({ isProminent, isOnRoute }: LabelRequest): number {
-  if (isProminent) return EARLIEST_ZOOMS.prominent;
-  return isOnRoute ? EARLIEST_ZOOMS.onRoute : EARLIEST_ZOOMS.other;
+function isDiagonal({ x, y }: Point): boolean {
+  return x !== 0 && y !== 0;
 }
 
-function getGap(direction: Point, { mark, isProminent, isThroughStop }: LabelRequest): Point {
-  const isDiagonal = direction.x !== 0 && direction.y !== 0;
-  if (isDiagonal && isThroughStop) return DIAGONAL_LINE_GAP;
+function createAnchor(direction: Point, { mark, tier }: LabelRequest, extraGap = 0): Anchor {
   // Beside a terminus, a label must also pass the line's badge.
-  const radius = isProminent ? SYMBOL_SIZES.interchangeRadius : mark.radius;
-  const gap = isDiagonal ? mark.radius + CORNER_GAP : radius + MARK_GAP;
-  return { x: gap, y: gap };
+  const radius = tier === 'prominent' ? SYMBOL_SIZES.interchangeRadius : mark.radius;
+  const gap = extraGap + (isDiagonal(direction) ? mark.radius + CORNER_GAP : radius + MARK_GAP);
+  return { direction, gap: { x: gap, y: gap } };
 }
 
-function getLabelBox(direction: Point, { width, height }: Size, gap: Point): Box {
+function createDesignedAnchor(side: LabelSide, request: LabelRequest): Anchor {
+  const direction = SIDE_DIRECTIONS[side];
+  const isOnDiagonalLine = request.isThroughStop && isDiagonal(direction);
+  return isOnDiagonalLine
+    ? { direction, gap: DIAGONAL_LINE_GAP }
+    : createAnchor(direction, request);
+}
+
+function getLabelBox({ direction, gap }: Anchor, { width, height }: Size): Box {
   const left = direction.x * (gap.x + width / 2) - width / 2;
   const top = direction.y * (gap.y + height / 2) - height / 2;
   return { left, top, right: left + width, bottom: top + height };
@@ -73,8 +82,9 @@ export function placeLabel(
   obstacles: readonly Obstacle[],
   metrics: TextMetrics,
 ): MapLabel {
-  const { mark, side, isProminent } = request;
-  const earliest = getEarliestZoom(request);
+  const { mark, side, tier } = request;
+  const { earliest, latest } = ZOOM_RANGES[tier];
+  const isProminent = tier === 'prominent';
   const rowHeight = SYMBOL_SIZES.rowHeight * metrics.textScale;
   const rows = wrapText(request, metrics).map((text) => ({
     text,
@@ -84,32 +94,31 @@ export function placeLabel(
     width: Math.max(...rows.map((row) => row.width)),
     height: rows.length * rowHeight,
   };
-  const margin = SYMBOL_SIZES.interchangeRadius + MARK_GAP + SYMBOL_SIZES.clearance;
-  const reach = { x: size.width + margin, y: size.height + margin };
-  const nearby = obstacles.filter((obstacle) =>
-    isWithinReach(mark.point, reach, earliest, obstacle),
-  );
 
-  function placeTowards(direction: Point): MapLabel {
-    const box = getLabelBox(direction, size, getGap(direction, request));
+  function placeAt(anchor: Anchor): MapLabel {
+    const box = getLabelBox(anchor, size);
     return {
       mark,
       box,
       isProminent,
-      minZoom: Math.max(earliest, getClearZoom(mark.point, box, nearby)),
+      minZoom: getClearZoom(mark.point, box, obstacles, earliest),
       rows: rows.map(({ text, width }, index) => ({
         text,
-        x: box.left + ((size.width - width) * (1 - direction.x)) / 2,
+        x: box.left + ((size.width - width) * (1 - anchor.direction.x)) / 2,
         y: box.top + (index + 0.5) * rowHeight,
       })),
     };
   }
 
-  const designed = side ? [placeTowards(SIDE_DIRECTIONS[side])] : [];
-  if (designed[0] && designed[0].minZoom <= earliest * MAX_DELAY_FACTOR) return designed[0];
-  const candidates = [...designed, ...Object.values(SIDE_DIRECTIONS).map(placeTowards)];
-  return getItemAt(
-    candidates.sort((left, right) => left.minZoom - right.minZoom),
-    0,
-  );
+  function placeOnEachSide(extraGap: number): MapLabel[] {
+    return Object.values(SIDE_DIRECTIONS).map((direction) =>
+      placeAt(createAnchor(direction, request, extraGap)),
+    );
+  }
+
+  const candidates = side ? [placeAt(createDesignedAnchor(side, request))] : [];
+  const isClearBy = (zoom: number): boolean => candidates.some(({ minZoom }) => minZoom <= zoom);
+  if (!isClearBy(latest)) candidates.push(...placeOnEachSide(0));
+  if (!isClearBy(ZOOM_RANGES.other.latest)) candidates.push(...placeOnEachSide(EXTRA_GAP));
+  return candidates.reduce((best, label) => (label.minZoom < best.minZoom ? label : best));
 }

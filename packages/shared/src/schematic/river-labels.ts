@@ -20,10 +20,7 @@ export function placeRiverLabels(
       return {
         point,
         angleDegrees: (uprightAngle * 180) / Math.PI,
-        minZoom: Math.max(
-          SYMBOL_SIZES.rowHeight / width,
-          getClearZoom(point, LABEL_BOX, obstacles),
-        ),
+        minZoom: getClearZoom(point, LABEL_BOX, obstacles, SYMBOL_SIZES.rowHeight / width),
       };
     });
 }

@@ -34,6 +34,7 @@ export interface MapMark {
   colour: string | undefined;
   isDimmed: boolean;
   isSelected: boolean;
+  minZoom: number;
 }
 
 /** A line's number at a terminus. */
