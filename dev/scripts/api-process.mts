@@ -40,9 +40,15 @@ export function runContentCommand(
   commandArguments: string[],
   databaseUrl: string,
   variant: ApiVariant,
+  environment: Environment = {},
 ): Promise<{ exitCode: number; output: string }> {
   const cwd = getRepositoryPath('.');
-  const env = { ...process.env, ...createApiEnvironment(databaseUrl), INIT_CWD: cwd };
+  const env = {
+    ...process.env,
+    ...createApiEnvironment(databaseUrl),
+    INIT_CWD: cwd,
+    ...environment,
+  };
   const nodeArguments = [...getNodeArguments('content-cli', variant), ...commandArguments];
   return new Promise((resolve) => {
     execFile(

@@ -5,6 +5,7 @@ import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import helmet from 'helmet';
 import { AppModule } from './app.module';
 import type { AppConfig } from './common/config/app-config';
+import { HttpAdapter } from './common/http/http-adapter';
 import { trackRequest } from './common/logger/track-request';
 
 /** Long enough for a 100 MB tender file on a slow office line. */
@@ -25,12 +26,16 @@ function serveOpenApi(app: NestExpressApplication): void {
 
 /** The application with all its production middleware, not yet listening. */
 export async function createApp(config: AppConfig): Promise<NestExpressApplication> {
-  const app = await NestFactory.create<NestExpressApplication>(AppModule.register(config), {
-    abortOnError: false,
-    logger: false,
-    // Bodies are read only after the publisher key has been checked.
-    bodyParser: false,
-  });
+  const app = await NestFactory.create<NestExpressApplication>(
+    AppModule.register(config),
+    new HttpAdapter(),
+    {
+      abortOnError: false,
+      logger: false,
+      // Bodies are read only after the publisher key has been checked.
+      bodyParser: false,
+    },
+  );
   app.set('trust proxy', config.trustedProxyCount);
   app.getHttpServer().requestTimeout = REQUEST_TIMEOUT_MS;
   app.use(trackRequest);
@@ -40,6 +45,10 @@ export async function createApp(config: AppConfig): Promise<NestExpressApplicati
       crossOriginResourcePolicy: { policy: 'cross-origin' },
       // The desk must also load over plain HTTP, on a developer's network.
       contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+      // Only Internet Explorer and Flash read these, and every rider's refresh would carry them.
+      xDownloadOptions: false,
+      xPermittedCrossDomainPolicies: false,
+      xXssProtection: false,
     }),
   );
   app.enableCors({

@@ -70,6 +70,25 @@ describe('an uploaded workbook', () => {
     ]);
   });
 
+  it('can remove a station that the map bends at, with a warning', async () => {
+    const { editor } = await startServer();
+    const bend = {
+      lineId: 'line-1',
+      fromId: 'helwan',
+      toId: 'ain-helwan',
+      points: [{ x: 0, y: 0 }],
+    };
+    await editor.publishStarter({ schematic: { bends: [bend] } });
+    const workbook = await editWorkbook(editor, (sheets) => {
+      sheets.Lines[1][5] = sheets.Lines[1][5].replace(/^helwan, /, '');
+      for (const row of Object.values(sheets).flat()) if (row.includes('helwan')) row.fill(null);
+    });
+    const { body } = await editor.post('tables', workbook);
+    expect(formatFindings(body.preview.warnings)).toEqual([
+      expect.stringMatching(/Helwan.*saved trips/),
+    ]);
+  });
+
   it('has its date cells read as Cairo time', async () => {
     const { editor } = await startServer();
     const date = new Date('2027-04-03T06:30Z');

@@ -35,7 +35,10 @@
 }
 
 .mantine-Input-wrapper {
-  --input-height: 3rem;
+  --input-height-md: 3rem;
+  --input-padding: 12px;
+  --input-right-section-size: 44px;
+  --input-left-section-size: 44px;
 }
 
 .mantine-Input-wrapper:not([data-error]) {
@@ -69,7 +72,13 @@
   padding-block: 3px;
 }
 
+.mantine-MultiSelect-options {
+  max-height: 18rem;
+  overflow-y: auto;
+}
+
 .mantine-MultiSelect-inputField {
+  min-width: 100px;
   min-height: 44px;
 }
 

@@ -42,6 +42,14 @@ export function findColumn(columns: Column[], header: Cell): Column | undefined 
   return columns.find(({ headers }) => headers.includes(name));
 }
 
+/** The columns that `header` may be a misspelling of: those that begin or end as it does. */
+export function findSimilarColumns(columns: Column[], header: string): Column[] {
+  const name = normalizeName(header);
+  return columns.filter(({ headers }) =>
+    headers.some((known) => known.startsWith(name.slice(0, 3)) || known.endsWith(name.slice(-3))),
+  );
+}
+
 export function isRequiredColumn({ field, parentName }: Column): boolean {
   return !field.isOptional && parentName === undefined;
 }

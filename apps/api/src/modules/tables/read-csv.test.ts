@@ -37,6 +37,8 @@ describe('a CSV file', () => {
     ],
     ['tabs', `${HEADER}\nf1,Smoking,التدخين,7.5`.replaceAll(',', '\t')],
     ['Arabic-Indic digits and a currency', `${HEADER}\nf1,Smoking,التدخين,\u200F٧٫٥٠ ج.م.`],
+    ['a total row', `${HEADER}\nf1,Smoking,التدخين,7.5\nالإجمالي,,,7.5`],
+    ['a column of remarks', `${HEADER},Remarks\nf1,Smoking,التدخين,7.5,Checked`],
   ])('with %s gives the same record', (_, content) => {
     const { tables, problems } = readFile(content);
     expect(problems).toEqual([]);
@@ -62,6 +64,16 @@ describe('a CSV file', () => {
     ['no header', 'f1,Smoking,,50', 'No table was found'],
   ])('with %s is refused with the cause', (_, content, cause) => {
     expect(listProblems(content)).toEqual([expect.stringContaining(cause)]);
+  });
+
+  it.each(['Sadat', 'SADAT', 'السادات'])('may name a station as %s', (name) => {
+    const { tables } = readFile(`id,company,activity,station\nt1,Kiosk,Snacks,${name}`);
+    expect(tables.tenants[0].stationId).toBe('sadat');
+  });
+
+  it('may name a rider category in another letter case', () => {
+    const { tables } = readFile('id,maxStations,price,category\nt1,8,10,Standard');
+    expect(tables.ticketTiers[0].category).toBe('standard');
   });
 
   it('leaves the values of an optional column that it lacks', () => {

@@ -8,6 +8,7 @@ import {
 } from '@raseef/shared/publishing';
 import { describeCellLocation } from './cell-location';
 import type { Sheet } from './columns';
+import { resolveNames } from './resolve-names';
 import { findTableHeader, findTableNamedBy } from './table-header';
 import { TableReader } from './table-reader';
 import { describeRepeatedTable, TABLE_TEXTS } from './table-texts';
@@ -44,6 +45,7 @@ export function readTables(sheets: Sheet[], base: Bundle): ReadTablesResult {
     }
   }
   if (readers.size + problems.length === 0) throw createUnreadableFileError(TABLE_TEXTS.noTables);
+  resolveNames(tables, base);
 
   return {
     tables,

@@ -3,6 +3,7 @@ import {
   appendFoundValue,
   describeExpectedValue,
   isSameJson,
+  normalizeName,
   splitPath,
   type Finding,
   type JsonRecord,
@@ -10,6 +11,7 @@ import {
 } from '@raseef/shared/publishing';
 import { describeCellLocation } from './cell-location';
 import {
+  findSimilarColumns,
   getColumnValue,
   isBlankCell,
   isRequiredColumn,
@@ -22,6 +24,8 @@ import { decodeCell, formatCell } from './decode-cell';
 import { encodeCell } from './encode-cell';
 import type { TableHeader } from './table-header';
 import { describeMissingColumns, describeUnknownColumn, TABLE_TEXTS } from './table-texts';
+
+const TOTAL_ROW_ID = /^(?:(?:grand|sub)?totals?|sum|(?:ال)?(?:اجمالي|مجموع))$/;
 
 /** Reads the records of one sheet, and remembers the cell that each value came from. */
 export class TableReader {
@@ -44,9 +48,14 @@ export class TableReader {
     );
     return this.sheet.rows.flatMap((row, rowIndex) => {
       if (rowIndex <= this.header.rowIndex || row.every(isBlankCell)) return [];
+      const key = this.readKey(row);
+      if (TOTAL_ROW_ID.test(normalizeName(key)) && !baseRecords.has(key)) {
+        this.warnings.push({ location: this.locateCell(rowIndex), text: TABLE_TEXTS.ignoredTotal });
+        return [];
+      }
       this.rowIndexes.push(rowIndex);
       this.checkStrayCells(row, rowIndex);
-      return [this.readRecord(row, rowIndex, baseRecords.get(this.readKey(row)))];
+      return [this.readRecord(row, rowIndex, baseRecords.get(key))];
     });
   }
 
@@ -79,11 +88,12 @@ export class TableReader {
     for (const [columnIndex, column] of columns.entries()) {
       const location = this.locateCell(rowIndex, columnIndex);
       const isUnknown = !column && this.getHeaderText(columnIndex) !== '';
+      const similarColumns = findSimilarColumns(absentColumns, this.getHeaderText(columnIndex));
       if (column && columns.indexOf(column) < columnIndex) {
         this.problems.push({ location, text: TABLE_TEXTS.repeatedColumn });
-      } else if (isUnknown && absentColumns.length > 0) {
-        // It may be a misspelling of an absent column, and ignoring it would lose the edits.
-        this.problems.push({ location, text: describeUnknownColumn(absentColumns) });
+      } else if (isUnknown && similarColumns.length > 0) {
+        // Ignoring a misspelt column would lose the edits in it.
+        this.problems.push({ location, text: describeUnknownColumn(similarColumns) });
       } else if (isUnknown) {
         this.warnings.push({ location, text: TABLE_TEXTS.ignoredColumn });
       }

@@ -41,6 +41,7 @@ export const TABLE_TEXTS = {
     en: 'This column is not part of the table, so it is ignored.',
     ar: 'هذا العمود ليس من الجدول، ولن يُنشر.',
   },
+  ignoredTotal: { en: 'This row is a total, so it is ignored.', ar: 'هذا صف إجمالي، ولن يُنشر.' },
   repeatedColumn: { en: 'This column appears twice.', ar: 'هذا العمود مكرر.' },
   valueWithoutHeader: {
     en: 'This value has no column header above it. The row’s cells may have shifted.',

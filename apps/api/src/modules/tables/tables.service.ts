@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import {
+  applyTables,
   PublishingError,
   validateContent,
   type ReviewedChange,
@@ -40,7 +41,7 @@ export class TablesService {
     const change: TablesChange = { kind: 'tables', baseVersion: base.bundleVersion, tables };
     try {
       // Always throws, with the unreadable cells and every other problem in one list.
-      if (problems.length > 0) validateContent({ ...base, ...tables }, problems);
+      if (problems.length > 0) validateContent(applyTables(base, tables), problems);
       const preview = await this.publishingService.previewChange(change, publisher);
       return { change, preview: { ...preview, warnings: [...warnings, ...preview.warnings] } };
     } catch (error) {

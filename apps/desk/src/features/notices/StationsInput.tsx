@@ -76,6 +76,7 @@ export function StationsInput({ bundle, ...inputProps }: StationsInputProps): Re
       nothingFoundMessage={t('notices.noStations')}
       data={createOptions(allIds, bundle, language)}
       searchable
+      withScrollArea={false}
       filter={findOptions}
       renderOption={({ option }) => <StationOption bundle={bundle} stationId={option.value} />}
       dropdownOpened={isOpen}

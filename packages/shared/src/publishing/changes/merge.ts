@@ -50,6 +50,18 @@ export function mergeRecord(
   };
 }
 
+/** The map's bends are in no table, so those of a removed station or line are removed with it. */
+export function applyTables(bundle: Bundle, tables: Tables): JsonRecord {
+  const content = { ...bundle, ...tables };
+  const stationIds = new Set(content.stations.map(({ id }) => id));
+  const lineIds = new Set(content.lines.map(({ id }) => id));
+  const bends = bundle.schematic?.bends?.filter(
+    ({ lineId, fromId, toId }) =>
+      lineIds.has(lineId) && stationIds.has(fromId) && stationIds.has(toId),
+  );
+  return { ...content, schematic: bundle.schematic && { ...bundle.schematic, bends } };
+}
+
 /** A table that the editor left as it was in `base` keeps its current records. */
 export function mergeTables(
   tables: Tables,
@@ -64,7 +76,10 @@ export function mergeTables(
       !isSameJson(tables[name], current[name]),
   );
   return {
-    content: { ...current, ...Object.fromEntries(editedNames.map((name) => [name, tables[name]])) },
+    content: applyTables(
+      current,
+      Object.fromEntries(editedNames.map((name) => [name, tables[name]])),
+    ),
     conflicts: concurrentChanges.filter(({ part }) => editedNames.some((name) => name === part)),
   };
 }

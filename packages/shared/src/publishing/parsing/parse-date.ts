@@ -19,9 +19,9 @@ export function parseClockTime(typedText: string): ParseResult<string> {
   const [, hourText, minute, am, pm] = CLOCK_TIME.exec(normalizeTypedValue(typedText)) ?? [];
   const isTwelveHour = (am ?? pm) !== undefined;
   const hour = Number(hourText);
-  const isValid = isTwelveHour ? hour <= 12 : hour <= 24 && minute !== undefined;
+  const isValid = isTwelveHour ? hour <= 12 : hour <= 23 && minute !== undefined;
   if (!isValid) return { ok: false };
-  const hourOfDay = isTwelveHour ? (hour % 12) + Number(pm !== undefined) * 12 : hour % 24;
+  const hourOfDay = isTwelveHour ? (hour % 12) + Number(pm !== undefined) * 12 : hour;
   return { ok: true, value: `${padTwoDigits(hourOfDay)}:${minute ?? '00'}` };
 }
 

@@ -12,6 +12,10 @@ export const WARNING_TEXTS = {
     en: 'This station is removed. Riders’ saved trips and favourites that use it become unavailable.',
     ar: 'ستُحذف هذه المحطة، وتصبح رحلات الركاب المحفوظة ومفضلاتهم المرتبطة بها غير متاحة.',
   },
+  unlistedCategory: {
+    en: 'This is not in Rider categories, so riders will see a new category, as written.',
+    ar: 'هذه الفئة ليست في «فئات الركاب»، وستظهر للركاب فئةً جديدة كما كُتبت.',
+  },
   externalMedia: {
     en: 'This is on another website, so the app will not load it. Upload it instead.',
     ar: 'هذا الملف على موقع آخر ولن يحمّله التطبيق. ارفعه هنا بدلًا من ذلك.',
@@ -43,5 +47,12 @@ export function describeEmptiedPart(part: PartName): LocalizedText {
   return {
     en: `Everything in ${PART_LABELS[part].en} is removed.`,
     ar: `سيُحذف كل ما في «${PART_LABELS[part].ar}».`,
+  };
+}
+
+export function describeUncoveredTrips(stopCount: number): LocalizedText {
+  return {
+    en: `From this date, trips of more than ${stopCount} stops have no price. Add the category’s other fares with the same date.`,
+    ar: `من هذا التاريخ لن يكون هناك سعر للرحلات التي يزيد عدد محطاتها على ${stopCount}. أضف باقي أسعار الفئة بالتاريخ نفسه.`,
   };
 }

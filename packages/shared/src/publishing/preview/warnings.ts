@@ -1,10 +1,4 @@
-import {
-  getBundleIndex,
-  isRelativeMediaUrl,
-  STANDARD_RIDER_CATEGORY,
-  type Bundle,
-  type Station,
-} from '../../bundle';
+import { getBundleIndex, isRelativeMediaUrl, type Bundle, type Station } from '../../bundle';
 import { getDistanceMetres } from '../../geo';
 import { DAY_MS, parseStartInstant } from '../../time';
 import { isSameJson, type Difference } from '../changes/content-diff';
@@ -17,50 +11,19 @@ import {
   formatCairoDateTime,
   hasArabicLetters,
   joinList,
-  type LocalizedText,
 } from '../wording/localized-text';
 import { getRecordLabel } from '../wording/record-label';
+import { checkPrices } from './price-warnings';
+import type { RecordWarning, WarningContext } from './record-warning';
 import {
   describeDistantDate,
   describeDistantStation,
   describeEmptiedPart,
-  describePriceJump,
   WARNING_TEXTS,
 } from './warning-texts';
 
-interface WarningContext {
-  previous: Bundle | undefined;
-  next: Bundle;
-  now: Date;
-}
-
-interface RecordWarning {
-  fieldName?: string;
-  text: LocalizedText;
-}
-
-const UNLIKELY_PRICE_RATIO = 5;
 const UNLIKELY_DATE_DISTANCE_MS = 10 * 365.25 * DAY_MS;
 const UNLIKELY_NEIGHBOUR_DISTANCE_METRES = 5000;
-
-/** Equal for a dated price and the earlier price that it replaces. */
-function getPriceSlot({ category, maxStations, period, zones }: JsonRecord): string {
-  return [category ?? STANDARD_RIDER_CATEGORY, maxStations, period, zones].join();
-}
-
-function findReplacedPrice(
-  { part }: Difference,
-  price: JsonRecord,
-  { previous }: WarningContext,
-): JsonRecord | undefined {
-  if (part !== 'ticketTiers' && part !== 'subscriptionPlans') return undefined;
-  return previous?.[part].filter((other) => getPriceSlot(other) === getPriceSlot(price)).pop();
-}
-
-function isPriceJump(before: number, after: number): boolean {
-  const [lower, higher] = [Math.min(before, after), Math.max(before, after)];
-  return higher > 0 && higher >= lower * UNLIKELY_PRICE_RATIO;
-}
 
 function checkFields(
   difference: Difference,
@@ -74,11 +37,6 @@ function checkFields(
     const previousValues = [before?.[fieldName], before?.[`${fieldName}Ar`]];
     if (value === undefined || isSameJson([value, arabicValue], previousValues)) return [];
 
-    if (type === 'money') {
-      const lastPrice = (before ?? findReplacedPrice(difference, record, context))?.[fieldName];
-      if (typeof lastPrice !== 'number' || !isPriceJump(lastPrice, value as number)) return [];
-      return [{ fieldName, text: describePriceJump(lastPrice, value as number) }];
-    }
     const text = String(value);
     if (type === 'dateTime') {
       const distanceMs = Math.abs(parseStartInstant(text).getTime() - context.now.getTime());
@@ -112,6 +70,7 @@ function checkRecord(difference: Difference, context: WarningContext): RecordWar
   );
   return [
     ...checkFields(difference, after, context),
+    ...checkPrices(difference, context),
     ...(part === 'stations' ? checkPosition(after as Station, context.next) : []),
     ...(hasExternalImage ? [{ fieldName: 'imageUrls', text: WARNING_TEXTS.externalMedia }] : []),
   ];

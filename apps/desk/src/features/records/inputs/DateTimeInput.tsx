@@ -23,6 +23,7 @@ export function DateTimeInput({ value, onChange, ...wrapper }: DateTimeInputProp
         <TextInput
           type="date"
           flex="3 1 9.5rem"
+          miw={0}
           aria-label={t('form.day')}
           aria-description={wrapper.error ?? wrapper.description}
           error={isInvalid}
@@ -32,6 +33,7 @@ export function DateTimeInput({ value, onChange, ...wrapper }: DateTimeInputProp
         <TextInput
           type="time"
           flex="2 1 8rem"
+          miw={0}
           aria-label={t('form.time')}
           error={isInvalid}
           value={time}

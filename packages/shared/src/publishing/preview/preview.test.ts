@@ -1,0 +1,124 @@
+import { describe, expect, it } from 'vitest';
+import { carryOverNotices, createPreview } from '..';
+import { createLargeBundleJson, createNotice, createStarterBundle } from '../../../testing';
+import { createPlanner } from '../../routing';
+
+const NOW = new Date('2027-01-20T10:00:00Z');
+const bundle = createStarterBundle();
+
+function previewChanges(changes) {
+  return createPreview(bundle, { ...bundle, ...changes }, NOW);
+}
+
+function editFirst(collection, fields) {
+  const [first, ...others] = bundle[collection];
+  return { [collection]: [{ ...first, ...fields }, ...others] };
+}
+
+describe('a preview', () => {
+  it('describes a changed price in both languages', () => {
+    const { differences } = previewChanges(editFirst('ticketTiers', { priceEGP: 12 }));
+    expect(differences.map(({ text }) => text)).toEqual([
+      { en: 'Up to 8 stops: 10 → 12 EGP', ar: 'حتى 8 محطات: 10 ← 12 ج.م' },
+    ]);
+  });
+
+  it('reports rows that only changed their order', () => {
+    const { counts } = previewChanges({ fines: [...bundle.fines].reverse() });
+    expect(counts).toEqual({ added: 0, changed: 1, removed: 0 });
+  });
+});
+
+describe('the effect on trips', () => {
+  it('counts exactly the trips in a repriced tier', () => {
+    const planner = createPlanner(bundle);
+    const shortTrips = bundle.stations.flatMap((origin) =>
+      bundle.stations.filter(({ id }) => planner.plan(origin.id, id).trip?.stationCount <= 8),
+    );
+    expect(previewChanges(editFirst('ticketTiers', { priceEGP: 11 })).tripImpact).toEqual({
+      tripCount: 84 * 83,
+      routeChangeCount: 0,
+      priceChangeCount: shortTrips.length,
+      isEstimate: false,
+    });
+  });
+
+  it('includes a closure that has not begun', () => {
+    const notices = [createNotice('stationClosed', ['helwan'], { startsAt: '2027-06-01' })];
+    expect(previewChanges({ notices }).tripImpact.routeChangeCount).toBe(2 * 83);
+  });
+
+  it('is absent when no trip can be affected', () => {
+    expect(previewChanges(editFirst('fines', { amountEGP: 60 })).tripImpact).toBeUndefined();
+  });
+
+  it('is a close estimate on a very large network', () => {
+    const large = createLargeBundleJson();
+    const [terminusId] = large.lines[0].stationIds;
+    const notices = [createNotice('stationClosed', [terminusId])];
+    const { isEstimate, routeChangeCount } = createPreview(
+      large,
+      { ...large, notices },
+      NOW,
+    ).tripImpact;
+    expect(isEstimate).toBe(true);
+    expect(routeChangeCount / (2 * 839)).toBeCloseTo(1, 0);
+  });
+});
+
+describe('warnings', () => {
+  const laterTier = { ...bundle.ticketTiers[0], id: 'later', validFrom: '2027-06-01' };
+
+  it.each([
+    [
+      'a price ten times the last',
+      editFirst('ticketTiers', { priceEGP: 100 }),
+      'far from the last price',
+    ],
+    [
+      'a later price ten times the last',
+      { ticketTiers: [...bundle.ticketTiers, { ...laterTier, maxStations: 38, priceEGP: 200 }] },
+      'far from the last price',
+    ],
+    [
+      'a later fare table that covers fewer stops',
+      { ticketTiers: [...bundle.ticketTiers, laterTier] },
+      'no price',
+    ],
+    ['a date decades away', editFirst('articles', { date: '2072-01-01' }), 'Check the year'],
+    ['a removed station', { stations: bundle.stations.slice(1) }, 'saved trips'],
+    [
+      'a station far from its neighbours',
+      editFirst('stations', { lat: 31.2 }),
+      'nearest neighbour',
+    ],
+    ['missing Arabic', editFirst('fines', { violationAr: undefined }), 'no Arabic'],
+    [
+      'a misspelt rider category',
+      editFirst('ticketTiers', { category: 'standrd' }),
+      'new category',
+    ],
+    [
+      'a picture on another website',
+      editFirst('articles', { imageUrls: ['https://photos.example/a.jpg'] }),
+      'another website',
+    ],
+    ['an emptied table', { fines: [] }, 'Everything in Fines'],
+  ])('include %s', (_, changes, expected) => {
+    const texts = previewChanges(changes).warnings.map(({ text }) => text.en);
+    expect(texts).toEqual([expect.stringContaining(expected)]);
+  });
+
+  it('are absent for an ordinary price rise', () => {
+    expect(previewChanges(editFirst('ticketTiers', { priceEGP: 12 })).warnings).toEqual([]);
+  });
+});
+
+describe('carryOverNotices', () => {
+  it('keeps a closure for the stations that the older network has', () => {
+    const notices = [createNotice('stationClosed', ['sadat', 'opened-later'])];
+    expect(carryOverNotices(bundle, { ...bundle, notices }).notices).toMatchObject([
+      { stationIds: ['sadat'] },
+    ]);
+  });
+});
