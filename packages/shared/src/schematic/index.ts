@@ -1,6 +1,6 @@
 export * from './camera';
 export * from './fit-camera';
-export type { Box, Point, Size } from './geometry';
+export { createSquare, mergeBoxes, type Box, type Point, type Size } from './geometry';
 export * from './hit-test';
 export { createMapScene } from './scene';
 export type * from './scene-types';

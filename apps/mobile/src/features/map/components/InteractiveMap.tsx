@@ -12,6 +12,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DirectionScope } from '../../../components/ui/DirectionScope';
 import { openStation } from '../../../navigation/navigation';
+import { radii } from '../../../theme/tokens';
 import type { Drawing } from '../drawing/draw-map';
 import { useMapCamera } from '../hooks/use-map-camera';
 import { useMapGesture } from '../hooks/use-map-gesture';
@@ -41,12 +42,12 @@ export function InteractiveMap({
 }: InteractiveMapProps): ReactElement {
   const t = useMapText();
   const statusBarHeight = useSafeAreaInsets().top;
-  const { centre, fitCamera, scaleRange } = useMemo(
+  const { centre, fitCamera, panBounds, scaleRange } = useMemo(
     () => getFraming(scene, { size, statusBarHeight, sheetHeight, routeCardHeight }),
     [routeCardHeight, scene, sheetHeight, size, statusBarHeight],
   );
   const focusCamera = getSelectionCamera(scene) ?? fitCamera;
-  const camera = useMapCamera(focusCamera, scene.bounds, scaleRange);
+  const camera = useMapCamera(focusCamera, panBounds, scaleRange);
 
   const moveToFocus = useEffectEvent(() => camera.animateTo(focusCamera));
   useEffect(() => moveToFocus(), [focusKey, routeCardHeight, size.width, size.height]);
@@ -59,6 +60,8 @@ export function InteractiveMap({
     [scene],
   );
   const gesture = useMapGesture(camera, centre, handleTap);
+  // The map shows behind the sheet's rounded corners, and no lower.
+  const canvasHeight = size.height - sheetHeight + radii.xxl;
 
   return (
     // The schematic is never mirrored, so its controls stay in the corner that it leaves empty.
@@ -69,9 +72,15 @@ export function InteractiveMap({
           role="img"
           aria-label={t('diagram')}
           collapsable={false}
-          style={StyleSheet.absoluteFill}
+          style={{ height: canvasHeight }}
         >
-          <MapCanvas drawing={drawing} camera={camera} size={size} centre={centre} />
+          <MapCanvas
+            drawing={drawing}
+            camera={camera}
+            width={size.width}
+            height={canvasHeight}
+            centre={centre}
+          />
         </View>
       </GestureDetector>
       <ZoomControls

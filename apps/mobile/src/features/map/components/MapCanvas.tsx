@@ -1,4 +1,4 @@
-import type { Point, Size } from '@raseef/shared';
+import type { Point } from '@raseef/shared';
 import { Canvas, createPicture, Group, Picture } from '@shopify/react-native-skia';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,7 +9,8 @@ import type { MapCamera } from '../hooks/use-map-camera';
 interface MapCanvasProps {
   drawing: Drawing;
   camera: MapCamera;
-  size: Size;
+  width: number;
+  height: number;
   /** Where the camera's point appears on the canvas. */
   centre: Point;
 }
@@ -22,7 +23,8 @@ const LABEL_REACH = { x: 260, y: 70 };
 export const MapCanvas = memo(function MapCanvas({
   drawing,
   camera,
-  size,
+  width,
+  height,
   centre,
 }: MapCanvasProps): ReactElement {
   const { x, y, inverseScale } = camera;
@@ -34,8 +36,8 @@ export const MapCanvas = memo(function MapCanvas({
     const area = {
       x: (tileX.get() - 0.5) * TILE_SIZE - centre.x,
       y: (tileY.get() - 0.5) * TILE_SIZE - centre.y,
-      width: size.width + TILE_SIZE,
-      height: size.height + TILE_SIZE,
+      width: width + TILE_SIZE,
+      height: height + TILE_SIZE,
     };
     const region = {
       left: (area.x - LABEL_REACH.x) / scale,

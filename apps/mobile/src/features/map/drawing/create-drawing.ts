@@ -9,7 +9,6 @@ import {
 import {
   createPicture,
   Skia,
-  StrokeCap,
   type SkCanvas,
   type SkPicture,
   type SkTypefaceFontProvider,
@@ -94,17 +93,11 @@ export function createDrawing(
   ];
   const rivers = scene.rivers.map(({ points, width }) => ({
     points,
-    path: Skia.Path.Polygon(points, false),
     paint: createStrokePaint(palette.river, width),
   }));
   const strokes = scene.strokes.map(({ points, colour, isClosed, isDimmed }) => ({
     points,
-    path: Skia.Path.Polygon(points, false),
-    paint: createStrokePaint(
-      getPalette(isDimmed).getLineColour(colour),
-      SYMBOL_SIZES.lineWidth,
-      StrokeCap.Butt,
-    ),
+    paint: createStrokePaint(getPalette(isDimmed).getLineColour(colour), SYMBOL_SIZES.lineWidth),
     isDashed: isClosed,
   }));
   return { scene, drawing: { rivers, strokes, sprites } };

@@ -1,11 +1,5 @@
 import { getMapZoom, getSymbolScale, SYMBOL_SIZES, type Box, type Point } from '@raseef/shared';
-import {
-  Skia,
-  type SkCanvas,
-  type SkPaint,
-  type SkPath,
-  type SkPicture,
-} from '@shopify/react-native-skia';
+import { Skia, type SkCanvas, type SkPaint, type SkPicture } from '@shopify/react-native-skia';
 
 /** A picture in symbol units, attached to a point of the diagram. */
 export interface Sprite extends Point {
@@ -13,10 +7,39 @@ export interface Sprite extends Point {
   minZoom: number;
 }
 
+interface Polyline {
+  points: Point[];
+  paint: SkPaint;
+}
+
 export interface Drawing {
-  rivers: { path: SkPath; paint: SkPaint }[];
-  strokes: { path: SkPath; paint: SkPaint; isDashed: boolean }[];
+  rivers: Polyline[];
+  strokes: (Polyline & { isDashed: boolean })[];
   sprites: Sprite[];
+}
+
+/** Closes the wedge between two pieces of a rounded corner. A share of the stroke's width. */
+const JOINT_OVERLAP = 0.07;
+const DASH_LENGTH = 0.75;
+
+/** The GPU draws straight pieces directly, whereas a path is rasterized on the CPU in every frame. */
+function drawPolyline(canvas: SkCanvas, { points, paint }: Polyline): void {
+  'worklet';
+  const overlap = paint.getStrokeWidth() * JOINT_OVERLAP;
+  points.forEach((to, index) => {
+    const from = points[index - 1];
+    if (!from) return;
+    const angle = Math.atan2(to.y - from.y, to.x - from.x);
+    const [dx, dy] = [Math.cos(angle) * overlap, Math.sin(angle) * overlap];
+    canvas.drawLine(from.x - dx, from.y - dy, to.x + dx, to.y + dy, paint);
+  });
+}
+
+function drawDashedPolyline(canvas: SkCanvas, { points, paint }: Polyline): void {
+  'worklet';
+  const dashLength = paint.getStrokeWidth() * DASH_LENGTH;
+  paint.setPathEffect(Skia.PathEffect.MakeDash([dashLength, dashLength]));
+  canvas.drawPath(Skia.Path.Polygon(points, false), paint);
 }
 
 /** Draws the diagram at `scale`, omitting the sprites outside `region` (in diagram units). */
@@ -24,17 +47,16 @@ export function drawMap(canvas: SkCanvas, drawing: Drawing, scale: number, regio
   'worklet';
   const symbolScale = getSymbolScale(scale);
   const zoom = getMapZoom(scale);
-  const lineWidth = SYMBOL_SIZES.lineWidth / zoom;
 
   canvas.save();
   canvas.scale(scale, scale);
-  for (const { path, paint } of drawing.rivers) canvas.drawPath(path, paint);
+  for (const river of drawing.rivers) drawPolyline(canvas, river);
   for (const stroke of drawing.strokes) {
+    // A copy, because the first picture is recorded on the JavaScript thread.
     const paint = stroke.paint.copy();
-    paint.setStrokeWidth(lineWidth);
-    if (stroke.isDashed)
-      paint.setPathEffect(Skia.PathEffect.MakeDash([lineWidth * 0.6, lineWidth * 0.6]));
-    canvas.drawPath(stroke.path, paint);
+    paint.setStrokeWidth(SYMBOL_SIZES.lineWidth / zoom);
+    const draw = stroke.isDashed ? drawDashedPolyline : drawPolyline;
+    draw(canvas, { points: stroke.points, paint });
   }
   canvas.restore();
 

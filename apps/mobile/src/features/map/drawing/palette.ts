@@ -2,8 +2,6 @@ import {
   mixColors,
   PaintStyle,
   Skia,
-  StrokeCap,
-  StrokeJoin,
   type SkColor,
   type SkPaint,
 } from '@shopify/react-native-skia';
@@ -59,11 +57,9 @@ export function createFillPaint(colour: SkColor): SkPaint {
   return paint;
 }
 
-export function createStrokePaint(colour: SkColor, width: number, cap = StrokeCap.Round): SkPaint {
+export function createStrokePaint(colour: SkColor, width: number): SkPaint {
   const paint = createFillPaint(colour);
   paint.setStyle(PaintStyle.Stroke);
   paint.setStrokeWidth(width);
-  paint.setStrokeCap(cap);
-  paint.setStrokeJoin(StrokeJoin.Round);
   return paint;
 }

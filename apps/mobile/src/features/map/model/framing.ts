@@ -1,6 +1,9 @@
 import {
+  createSquare,
   getFitCamera,
   getMaxScale,
+  mergeBoxes,
+  type Box,
   type Camera,
   type MapScene,
   type Point,
@@ -20,6 +23,7 @@ interface Framing {
   /** The middle of the area between the status bar and the collapsed sheet. */
   centre: Point;
   fitCamera: Camera;
+  panBounds: Box;
   scaleRange: ScaleRange;
 }
 
@@ -42,9 +46,11 @@ export function getFraming(
     height: height - covered.top,
   });
   const { left, top, right, bottom } = scene.bounds;
+  const fitCamera = { x: x + covered.right / 2 / scale, y: y - covered.top / 2 / scale, scale };
   return {
     centre: { x: size.width / 2, y: statusBarHeight + MARGIN + height / 2 },
-    fitCamera: { x: x + covered.right / 2 / scale, y: y - covered.top / 2 / scale, scale },
+    fitCamera,
+    panBounds: mergeBoxes([scene.bounds, createSquare(0, fitCamera)]),
     scaleRange: {
       min: Math.min(scale, width / (right - left), height / (bottom - top)),
       max: getMaxScale(scene),

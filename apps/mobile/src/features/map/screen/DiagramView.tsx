@@ -14,6 +14,7 @@ import { NetworkSheet, useCollapsedSheetHeight } from '../components/NetworkShee
 import { NetworkSummary } from '../components/NetworkSummary';
 import { createDrawing } from '../drawing/create-drawing';
 import { setMapFocus, useMapFocus } from '../hooks/use-map-params';
+import { useStepFreeFilter } from '../hooks/use-step-free-filter';
 import { useMapText } from '../messages';
 
 /** Larger labels would leave few stations named. Zooming and the list form serve larger text. */
@@ -29,7 +30,7 @@ export function DiagramView({ fonts }: { fonts: SkTypefaceFontProvider }): React
   const sheetHeight = useCollapsedSheetHeight();
   const [size, setSize] = useState<Size>();
   const [overlayHeight, setOverlayHeight] = useState(0);
-  const [isStepFreeOnly, setIsStepFreeOnly] = useState(false);
+  const [isStepFreeOnly, setIsStepFreeOnly] = useStepFreeFilter();
   const [isSearching, setIsSearching] = useState(false);
   const [searchCount, setSearchCount] = useState(0);
 

@@ -32,7 +32,6 @@ export function LineListView(): ReactElement {
       actions={<IconButton icon={MapIcon} label={t('showMap')} onPress={showDiagram} />}
     >
       <ChipGroup
-        isTabList
         label={t('lines')}
         choices={lines.map(({ id }) => ({ value: id, label: getLineName(id) }))}
         value={line.id}
