@@ -10,6 +10,11 @@ declare module 'i18next' {
   }
 }
 
+export interface Locale {
+  t: TFunction;
+  language: Language;
+}
+
 const STORAGE_KEY = 'raseef-desk-language';
 
 function applyLanguage(language: string): void {
@@ -32,7 +37,7 @@ export function setLanguage(language: Language): void {
   void i18next.changeLanguage(language);
 }
 
-export function useLocale(): { t: TFunction; language: Language } {
+export function useLocale(): Locale {
   const { t, i18n } = useTranslation();
   return { t, language: i18n.language as Language };
 }

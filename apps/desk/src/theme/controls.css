@@ -72,14 +72,9 @@
   padding-block: 3px;
 }
 
-.mantine-MultiSelect-options {
-  max-height: 18rem;
-  overflow-y: auto;
-}
-
 .mantine-MultiSelect-inputField {
   min-width: 100px;
-  min-height: 44px;
+  min-height: 2.75rem;
 }
 
 .mantine-MultiSelect-pill {
@@ -93,6 +88,7 @@
 
 .mantine-MultiSelect-pill button {
   min-width: 44px;
+  min-height: 44px;
   --cb-icon-size: 18px;
 }
 

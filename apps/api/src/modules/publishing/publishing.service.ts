@@ -21,6 +21,8 @@ async function createRelease(
   change: ContentChange,
   publisher: string,
 ): Promise<PublishResult> {
+  // A publisher whose network drops must not hold the lock against a closure.
+  await manager.query("SET LOCAL idle_in_transaction_session_timeout = '15s'");
   const publishedAt = new Date();
   const resolver = new ChangeResolver(manager, change, publisher);
   const { current, next, nextText } = await resolver.resolveChange(publishedAt);

@@ -8,7 +8,7 @@ import {
   type Language,
 } from '@raseef/shared';
 import { getFieldLabel, getReferenceName } from '@raseef/shared/publishing';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useLocale } from '../../i18n/i18n';
 
 interface StationsInputProps {
@@ -20,6 +20,8 @@ interface StationsInputProps {
   value: string[];
   onChange: (stationIds: string[]) => void;
 }
+
+const MAX_OPTION_COUNT = 6;
 
 function StationOption({ bundle, stationId }: { bundle: Bundle; stationId: string }): ReactElement {
   const { language } = useLocale();
@@ -59,13 +61,17 @@ function createOptions(stationIds: string[], bundle: Bundle, language: Language)
 export function StationsInput({ bundle, ...inputProps }: StationsInputProps): ReactElement {
   const { t, language } = useLocale();
   const [isOpen, dropdown] = useDisclosure();
+  const [searchText, setSearchText] = useState('');
   const allIds = bundle.stations.map(({ id }) => id);
+  const interchangeIds = bundle.stations
+    .filter((station) => station.isInterchange)
+    .map(({ id }) => id);
 
   function findOptions({ search }: { search: string }): ComboboxItem[] {
     const matches = createPlaceSearch(bundle).search(search);
-    const ids = search.trim() === '' ? allIds : matches.map(({ stationId }) => stationId);
+    const ids = search.trim() === '' ? interchangeIds : matches.map(({ stationId }) => stationId);
     const unpickedIds = ids.filter((id) => !inputProps.value.includes(id));
-    return createOptions(unpickedIds, bundle, language);
+    return createOptions(unpickedIds, bundle, language).slice(0, MAX_OPTION_COUNT);
   }
 
   return (
@@ -73,17 +79,20 @@ export function StationsInput({ bundle, ...inputProps }: StationsInputProps): Re
       {...inputProps}
       label={getFieldLabel('stationIds', language)}
       placeholder={t('notices.searchStations')}
-      nothingFoundMessage={t('notices.noStations')}
+      nothingFoundMessage={searchText && t('notices.noStations')}
       data={createOptions(allIds, bundle, language)}
       searchable
       withScrollArea={false}
+      selectFirstOptionOnChange={searchText !== ''}
+      searchValue={searchText}
+      onSearchChange={setSearchText}
       filter={findOptions}
       renderOption={({ option }) => <StationOption bundle={bundle} stationId={option.value} />}
       dropdownOpened={isOpen}
       onDropdownOpen={dropdown.open}
       onDropdownClose={dropdown.close}
       onOptionSubmit={dropdown.close}
-      comboboxProps={{ withinPortal: false, shadow: 'md' }}
+      comboboxProps={{ withinPortal: false, shadow: 'md', middlewares: { flip: false } }}
     />
   );
 }

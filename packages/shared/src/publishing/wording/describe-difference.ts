@@ -1,6 +1,7 @@
-import { isPlainRecord, type Bundle, type Field, type Language } from '../../bundle';
+import { isPlainRecord, type Bundle, type Field, type Language, type Notice } from '../../bundle';
 import { formatAmount, formatMoney } from '../../format';
 import { isSameJson, type Difference } from '../changes/content-diff';
+import { suggestNoticeTitle } from '../changes/notices';
 import { getPartFields } from '../changes/parts';
 import type {
   DifferenceAction,
@@ -90,6 +91,11 @@ function formatTransition(field: Field, before: unknown, after: unknown, context
 }
 
 function listFacts({ part, before, after }: Difference, context: Context): string[] {
+  const record = after ?? before;
+  // A suggested title already says a notice's kind, line and stations.
+  const hasSuggestedTitle =
+    part === 'notices' &&
+    record?.title === suggestNoticeTitle(record as Notice, context.bundle)?.en;
   return Object.entries(getPartFields(part)).flatMap(([name, field]) => {
     const label = UNLABELLED_FIELD_NAMES.includes(name)
       ? ''
@@ -98,10 +104,10 @@ function listFacts({ part, before, after }: Difference, context: Context): strin
       if (isSameJson(before[name], after[name])) return [];
       return [label + formatTransition(field, before[name], after[name], context)];
     }
-    const value = (after ?? before)?.[name];
+    const value = record?.[name];
     const isKeyFact = KEY_FACT_TYPES.includes(field.type) || KEY_FACT_LIST_NAMES.includes(name);
     const isEmpty = value === undefined || isSameJson(value, []);
-    if (!isKeyFact || isEmpty) return [];
+    if (!isKeyFact || isEmpty || (hasSuggestedTitle && field.type !== 'dateTime')) return [];
     const isSelfExplanatory =
       field.type === 'enum' || name === 'lineId' || (part === 'notices' && field.type === 'list');
     return [(isSelfExplanatory ? '' : label) + formatValue(field, value, context)];

@@ -1,6 +1,6 @@
 import { Box, Stack, Text, TextInput } from '@mantine/core';
 import { getThumbnailUrl } from '@raseef/shared';
-import { getFieldLabel, MEGABYTE } from '@raseef/shared/publishing';
+import { MEGABYTE } from '@raseef/shared/publishing';
 import type { TFunction } from 'i18next';
 import { FileText } from 'lucide-react';
 import type { ReactElement } from 'react';
@@ -9,6 +9,7 @@ import { IconTile } from '../../../components/tone';
 import { useLocale } from '../../../i18n/i18n';
 import type { Attachment } from '../model/attachments';
 import type { FieldsProps } from '../use-record-editor';
+import { getInputName, getLanguageProps, listInputLanguages } from './input-languages';
 
 interface AttachmentRowProps extends FieldsProps {
   attachment: Attachment;
@@ -22,7 +23,8 @@ function formatSize(sizeBytes: number, t: TFunction): string {
 }
 
 export function AttachmentRow({ editor, attachment, index }: AttachmentRowProps): ReactElement {
-  const { t, language } = useLocale();
+  const locale = useLocale();
+  const { t, language } = locale;
   const { collection, form } = editor;
   const textFieldName = collection === 'tenders' ? 'name' : 'imageDescriptions';
   return (
@@ -43,16 +45,13 @@ export function AttachmentRow({ editor, attachment, index }: AttachmentRowProps)
       )}
       {collection !== 'galleryItems' && (
         <Box className="columns" flex="1 1 13rem" miw={0} style={{ '--column-width': '13rem' }}>
-          <TextInput
-            dir="ltr"
-            label={t('form.inEnglish', { label: getFieldLabel(textFieldName, language) })}
-            {...form.getInputProps(`attachments.${index}.text`)}
-          />
-          <TextInput
-            dir="rtl"
-            label={getFieldLabel(`${textFieldName}Ar`, language)}
-            {...form.getInputProps(`attachments.${index}.textAr`)}
-          />
+          {listInputLanguages(language).map((textLanguage) => (
+            <TextInput
+              key={textLanguage}
+              {...getLanguageProps(textFieldName, textLanguage, locale)}
+              {...form.getInputProps(`attachments.${index}.${getInputName('text', textLanguage)}`)}
+            />
+          ))}
         </Box>
       )}
       <RemoveButton onClick={() => form.removeListItem('attachments', index)} />

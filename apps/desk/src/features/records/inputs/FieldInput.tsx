@@ -6,6 +6,7 @@ import { useLocale } from '../../../i18n/i18n';
 import { listFormFields, splitLines } from '../model/form-values';
 import type { FieldsProps } from '../use-record-editor';
 import { DateTimeInput } from './DateTimeInput';
+import { getInputName, getLanguageProps, listInputLanguages } from './input-languages';
 
 interface FieldInputProps extends FieldsProps {
   name: string;
@@ -21,14 +22,15 @@ interface SingleInputProps extends FieldInputProps {
 function SingleInput(props: SingleInputProps): ReactElement {
   const { editor, name, field, description, textLanguage } = props;
   const { t, language } = useLocale();
-  const fieldLabel = getFieldLabel(name, language);
-  const { value, onChange } = editor.form.getInputProps(`texts.${name}`);
+  const { value, onChange } = editor.form.getInputProps(
+    `texts.${getInputName(name, textLanguage)}`,
+  );
   // Either language satisfies a bilingual field, so its problem goes on the input shown first.
   const isSecondInput = textLanguage !== undefined && textLanguage !== language;
   const inputProps = {
-    label: textLanguage === 'en' ? t('form.inEnglish', { label: fieldLabel }) : fieldLabel,
+    label: getFieldLabel(name, language),
     description,
-    error: isSecondInput ? undefined : editor.getProblem(name.replace(/Ar$/, '')),
+    error: isSecondInput ? undefined : editor.getProblem(name),
     value,
     onChange,
   };
@@ -60,15 +62,15 @@ function SingleInput(props: SingleInputProps): ReactElement {
     );
   }
 
-  const direction = textLanguage && { en: 'ltr', ar: 'rtl' }[textLanguage];
-  const textProps = { ...inputProps, lang: textLanguage, dir: direction ?? 'auto' };
+  const languageProps = textLanguage && getLanguageProps(name, textLanguage, { t, language });
+  const textProps = { ...inputProps, dir: 'auto', ...languageProps };
   if (field.type === 'list') {
     return <Textarea {...textProps} description={t('form.onePerLine')} autosize minRows={3} />;
   }
   if (field.type === 'markdown') {
     return <Textarea {...textProps} description={t('form.markdownHint')} autosize minRows={5} />;
   }
-  if (name.startsWith('body')) return <Textarea {...textProps} autosize minRows={2} />;
+  if (name === 'body') return <Textarea {...textProps} autosize minRows={2} />;
   return <TextInput {...textProps} inputMode={field.type === 'money' ? 'decimal' : undefined} />;
 }
 
@@ -79,14 +81,13 @@ export function FieldInput(props: FieldInputProps): ReactElement | null {
   if (!formField) return null;
   if (!formField.isBilingual) return <SingleInput {...props} field={formField.field} />;
 
-  const textLanguages: Language[] = language === 'ar' ? ['ar', 'en'] : ['en', 'ar'];
   return (
     <div className="columns">
-      {textLanguages.map((textLanguage) => (
+      {listInputLanguages(language).map((textLanguage) => (
         <SingleInput
           key={textLanguage}
           {...props}
-          name={textLanguage === 'ar' ? `${props.name}Ar` : props.name}
+
           field={formField.field}
           textLanguage={textLanguage}
         />
