@@ -18,6 +18,7 @@ export const useCommonText = createTranslationHook('common', {
   all: { en: 'All', ar: 'الكل' },
   loading: { en: 'Loading…', ar: 'جارٍ التحميل…' },
   unavailable: { en: 'Unavailable', ar: 'غير متاح' },
+  search: { en: 'Search', ar: 'بحث' },
   clearSearch: { en: 'Clear search', ar: 'مسح البحث' },
   noResults: { en: 'No results', ar: 'لا توجد نتائج' },
   noResultsHint: {

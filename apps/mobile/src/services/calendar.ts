@@ -1,6 +1,6 @@
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
-import { didSucceed } from './handoff';
+import { didSucceed } from './did-succeed';
 
 export interface CalendarEvent {
   title: string;

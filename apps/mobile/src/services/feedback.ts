@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo, Vibration, type HostInstance } from 'react-native';
-import { didSucceed } from './handoff';
+import { didSucceed } from './did-succeed';
 
 export interface FeedbackService {
   /** Speaks `message` through the screen reader, if one is running. */

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { didSucceed } from './handoff';
+import { didSucceed } from './did-succeed';
 
 export interface DownloadRequest {
   url: string;

@@ -2,6 +2,7 @@ import { isAllowedLink } from '@raseef/shared';
 import { setStringAsync } from 'expo-clipboard';
 import { openSettings, openURL } from 'expo-linking';
 import { Share } from 'react-native';
+import { didSucceed } from './did-succeed';
 
 /** Hands something to another app. Each method resolves to false when that was not possible. */
 export interface HandoffService {
@@ -9,13 +10,6 @@ export interface HandoffService {
   openSettings(): Promise<boolean>;
   shareText(text: string): Promise<boolean>;
   copyText(text: string): Promise<boolean>;
-}
-
-export function didSucceed(operation: Promise<unknown>): Promise<boolean> {
-  return operation.then(
-    () => true,
-    () => false,
-  );
 }
 
 export const deviceHandoff: HandoffService = {

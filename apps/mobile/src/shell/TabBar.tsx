@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import HouseIcon from 'lucide-react-native/icons/house';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -9,7 +10,7 @@ import { AppText } from '../components/ui/AppText';
 import { Icon } from '../components/ui/Icon';
 import { Touchable } from '../components/ui/Touchable';
 import { useSectionText } from '../i18n/section-messages';
-import { createThemedStyles } from '../theme/theme';
+import { createThemedStyles, useTheme } from '../theme/theme';
 import { radii, TAB_BAR } from '../theme/tokens';
 import { useShellText } from './messages';
 
@@ -24,46 +25,53 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const t = useShellText();
   const tSection = useSectionText();
   const styles = useStyles();
+  const { canvas } = useTheme().colours;
   return (
-    <View
-      role="tablist"
-      aria-label={t('mainNavigation')}
-      style={[styles.bar, { bottom: insets.bottom + TAB_BAR.bottomMargin }]}
+    <LinearGradient
+      colors={[`${canvas}00`, canvas]}
+      locations={[0, 0.6]}
+      style={[styles.backdrop, { paddingBottom: insets.bottom + TAB_BAR.bottomMargin }]}
     >
-      {TABS.map(({ routeName, section, icon }) => {
-        const isSelected = state.routes[state.index]?.name === routeName;
-        const colour = isSelected ? 'primary' : 'textMuted';
-        const params = state.routes.find((route) => route.name === routeName)?.params;
-        return (
-          <Touchable
-            key={routeName}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(routeName, params)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
-          >
-            <Icon icon={icon} size={22} colour={colour} />
-            <AppText
-              variant="captionStrong"
-              colour={colour}
-              align="center"
-              maxScale={1.15}
-              numberOfLines={1}
+      <View role="tablist" aria-label={t('mainNavigation')} style={styles.bar}>
+        {TABS.map(({ routeName, section, icon }) => {
+          const isSelected = state.routes[state.index]?.name === routeName;
+          const colour = isSelected ? 'primary' : 'textMuted';
+          const params = state.routes.find((route) => route.name === routeName)?.params;
+          return (
+            <Touchable
+              key={routeName}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(routeName, params)}
+              style={[styles.tab, isSelected && styles.selectedTab]}
             >
-              {tSection(section)}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+              <Icon icon={icon} size={22} colour={colour} />
+              <AppText
+                variant="captionStrong"
+                colour={colour}
+                align="center"
+                maxScale={1.15}
+                numberOfLines={1}
+              >
+                {tSection(section)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </LinearGradient>
   );
 }
 
 const useStyles = createThemedStyles((colours) => ({
-  bar: {
+  backdrop: {
     position: 'absolute',
-    start: TAB_BAR.sideMargin,
-    end: TAB_BAR.sideMargin,
+    start: 0,
+    end: 0,
+    bottom: 0,
+    paddingHorizontal: TAB_BAR.sideMargin,
+  },
+  bar: {
     height: TAB_BAR.height,
     flexDirection: 'row',
     padding: 5,

@@ -1,6 +1,6 @@
 import { getThumbnailUrl, MINUTE_MS, sortNewestFirst, type Bundle } from '@raseef/shared';
 import { resolveBackendUrl } from '../services/content-api';
-import { didSucceed } from '../services/handoff';
+import { didSucceed } from '../services/did-succeed';
 import type { Services } from '../services/services';
 import { loadStores, type Stores } from './stores';
 

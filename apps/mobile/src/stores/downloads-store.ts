@@ -1,6 +1,6 @@
 import type { Tender, TenderFile } from '@raseef/shared';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { didSucceed } from '../services/handoff';
+import { didSucceed } from '../services/did-succeed';
 import type { Services } from '../services/services';
 import { createSafeFileName } from './download-name';
 import type { LogError } from './error-log';

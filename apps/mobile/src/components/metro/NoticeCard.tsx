@@ -21,17 +21,14 @@ export const NOTICE_APPEARANCE: Record<NoticeKind, { icon: LucideIcon; tone: Ton
   sectionClosed: { icon: BanIcon, tone: 'danger' },
 };
 
-/** Returns a function that describes a notice's kind and scope, such as "Station closed · Sadat". */
-export function useNoticeSummary(): (notice: Notice) => string {
+/** Returns a function that says when a notice ends. */
+export function useNoticeEnd(): (notice: Notice) => string {
   const t = useMetroText();
-  const { formatStationList, getLineName, getStationName } = useNetwork();
-  return ({ kind, lineId, stationIds }) => {
-    const stations =
-      kind === 'sectionClosed'
-        ? stationIds.map(getStationName).join(' – ')
-        : formatStationList(stationIds);
-    return [t(kind), lineId && getLineName(lineId), stations].filter(Boolean).join(' · ');
-  };
+  const { formatIsoDate } = useFormatters();
+  return ({ endsAt }) =>
+    endsAt === undefined
+      ? t('untilFurtherNotice')
+      : t('noticeUntil', { date: formatIsoDate(endsAt) });
 }
 
 export function NoticeCard({
@@ -43,19 +40,21 @@ export function NoticeCard({
 }): ReactElement {
   const t = useMetroText();
   const { localize, formatIsoDate } = useFormatters();
-  const summarizeNotice = useNoticeSummary();
-  const { icon, tone } = NOTICE_APPEARANCE[notice.kind];
+  const { formatStationList, getLineName, getStationName } = useNetwork();
+  const describeEnd = useNoticeEnd();
+  const { kind, lineId, stationIds } = notice;
+  const stations =
+    kind === 'sectionClosed'
+      ? stationIds.map(getStationName).join(' – ')
+      : formatStationList(stationIds);
   const details = [
-    isPlanned ? `${t('planned')}: ${summarizeNotice(notice)}` : summarizeNotice(notice),
+    [t(kind), lineId && getLineName(lineId), stations].filter(Boolean).join(' · '),
     isPlanned && t('noticeFrom', { date: formatIsoDate(notice.startsAt) }),
-    notice.endsAt === undefined
-      ? t('untilFurtherNotice')
-      : t('noticeUntil', { date: formatIsoDate(notice.endsAt) }),
+    describeEnd(notice),
   ];
   return (
     <Callout
-      icon={isPlanned ? CalendarClockIcon : icon}
-      tone={isPlanned ? 'info' : tone}
+      {...(isPlanned ? { icon: CalendarClockIcon } : NOTICE_APPEARANCE[kind])}
       title={localize(notice, 'title')}
       body={localize(notice, 'body')}
     >

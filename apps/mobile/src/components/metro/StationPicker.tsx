@@ -1,6 +1,7 @@
 import StarIcon from 'lucide-react-native/icons/star';
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useCommonText } from '../../i18n/common-messages';
 import { useBundle, useRecords } from '../../stores/hooks';
 import { spacing } from '../../theme/tokens';
 import { AppModal, ModalHeader } from '../ui/AppModal';
@@ -12,6 +13,7 @@ import { Icon } from '../ui/Icon';
 import { ItemList } from '../ui/ItemList';
 import { layoutStyles, Row } from '../ui/Layout';
 import { SearchField } from '../ui/SearchField';
+import { SegmentedTabs } from '../ui/SegmentedTabs';
 import { LineBadge } from './LineBadge';
 import { useMetroText } from './messages';
 import { NearestToMeRow } from './NearestToMeRow';
@@ -27,6 +29,9 @@ interface StationPickerProps {
   onClose: () => void;
 }
 
+/** More tabs would leave no room for the list above the keyboard. */
+const MAX_LINE_TAB_COUNT = 6;
+
 export function StationPicker({
   title,
   offersNearest,
@@ -34,19 +39,30 @@ export function StationPicker({
   onClose,
 }: StationPickerProps): ReactElement {
   const t = useMetroText();
+  const tCommon = useCommonText();
   const { lines } = useBundle();
   const { hasStations, getLineName } = useNetwork();
   const favourites = useRecords('favourites').items;
   const { query, setQuery, matches } = useStationSearch();
+  const [lineId, setLineId] = useState<string>();
   const inputRef = useRef<TextInput>(null);
 
   const items = useMemo(() => {
     if (matches) return createMatchItems(matches);
+    const selectedLines = lines.filter(({ id }) => id === lineId);
+    if (selectedLines.length > 0)
+      return createGroupedItems({ lines: selectedLines, favouriteIds: [], offersNearest: false });
     const favouriteIds = favourites
       .map(({ stationId }) => stationId)
       .filter((id) => hasStations(id));
     return createGroupedItems({ lines, favouriteIds, offersNearest });
-  }, [favourites, hasStations, lines, matches, offersNearest]);
+  }, [favourites, hasStations, lineId, lines, matches, offersNearest]);
+
+  const lineChoices = [
+    { value: undefined, label: tCommon('all') },
+    ...lines.map(({ id }) => ({ value: id, label: getLineName(id) })),
+  ];
+  const hasLineTabs = !matches && lines.length <= MAX_LINE_TAB_COUNT;
 
   function renderItem(item: PickerItem): ReactElement {
     if (item.type === 'heading') {
@@ -88,6 +104,14 @@ export function StationPicker({
             resultCount={items.length}
             onSubmitEditing={() => matches?.[0] && onSelect(matches[0].stationId)}
           />
+          {hasLineTabs && (
+            <SegmentedTabs
+              label={t('line')}
+              choices={lineChoices}
+              value={lineId}
+              onChange={setLineId}
+            />
+          )}
         </View>
         <ItemList
           items={items}
@@ -104,6 +128,6 @@ export function StationPicker({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  search: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   heading: { paddingTop: spacing.md },
 });

@@ -57,6 +57,7 @@ export function AppText({
     color: colours[colour],
     textAlign: resolveTextAlign(align, layoutDirection, textDirection),
     writingDirection: textDirection,
+    minWidth: 0,
   };
   return (
     <Text

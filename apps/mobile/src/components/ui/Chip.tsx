@@ -7,13 +7,14 @@ import { Icon } from './Icon';
 import { layoutStyles } from './Layout';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface ChipProps extends Omit<TouchableProps, 'children'> {
+interface ChipProps extends Omit<TouchableProps, 'children' | 'role'> {
   label: string;
   icon?: LucideIcon;
+  /** `radio` or `switch` where `isSelected` is a state that the chip controls. */
+  role?: 'button' | 'radio' | 'switch';
   isSelected?: boolean;
 }
 
-/** Pass `role` (radio, switch or tab) where `isSelected` is a state that the chip controls. */
 export function Chip({
   label,
   icon,
@@ -28,8 +29,7 @@ export function Chip({
     <Touchable
       {...touchableProps}
       role={role}
-      aria-checked={role === 'radio' || role === 'switch' ? isSelected : undefined}
-      aria-selected={role === 'tab' ? isSelected : undefined}
+      aria-checked={role === 'button' ? undefined : isSelected}
       style={[styles.chip, isSelected && styles.selected, style]}
     >
       {icon && <Icon icon={icon} size={18} colour={colour} />}
@@ -47,7 +47,7 @@ const useStyles = createThemedStyles((colours) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.xl,
     borderWidth: 1,

@@ -18,27 +18,20 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => unknown;
 }
 
-interface ChipGroupProps<Value> extends ChoiceProps<Value> {
-  /** Tabs switch the content below them; otherwise the chips are radio buttons. */
-  isTabList?: boolean;
-  chipStyle?: StyleProp<ViewStyle>;
-}
-
-/** Chips that share the width and wrap, so none is hidden off screen. */
+/** Radio chips that share the width and wrap, so none is hidden off screen. */
 export function ChipGroup<Value>({
   label,
   choices,
   value,
   onChange,
-  isTabList = false,
   chipStyle,
-}: ChipGroupProps<Value>): ReactElement {
+}: ChoiceProps<Value> & { chipStyle?: StyleProp<ViewStyle> }): ReactElement {
   return (
-    <Row wraps role={isTabList ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.group}>
+    <Row wraps role="radiogroup" aria-label={label} style={styles.group}>
       {choices.map((choice) => (
         <Chip
           key={String(choice.value)}
-          role={isTabList ? 'tab' : 'radio'}
+          role="radio"
           label={choice.label}
           icon={choice.icon}
           isSelected={choice.value === value}

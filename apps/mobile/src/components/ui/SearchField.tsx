@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCommonText } from '../../i18n/common-messages';
 import { useServices } from '../../services/services';
-import { createThemedStyles } from '../../theme/theme';
+import { createThemedStyles, useTheme } from '../../theme/theme';
 import { radii, spacing } from '../../theme/tokens';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { Icon } from './Icon';
@@ -26,6 +26,7 @@ export function SearchField({ label, resultCount, ...inputProps }: SearchFieldPr
   const t = useCommonText();
   const styles = useStyles();
   const { feedback } = useServices();
+  const { textScale } = useTheme();
   const { value, onChangeText } = inputProps;
 
   useEffect(() => {
@@ -43,7 +44,7 @@ export function SearchField({ label, resultCount, ...inputProps }: SearchFieldPr
         {...inputProps}
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={textScale > 1 ? t('search') : label}
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"

@@ -10,7 +10,10 @@ export const useStationText = createTranslationHook('station', {
   favouriteAdded: { en: 'Added to favourites', ar: 'أُضيفت إلى المفضلة' },
   favouriteRemoved: { en: 'Removed from favourites', ar: 'أُزيلت من المفضلة' },
   trains: { en: 'First and last trains', ar: 'أول قطار وآخر قطار' },
-  trainTimes: { en: 'First {{first}} · Last {{last}}', ar: 'الأول {{first}} · الأخير {{last}}' },
+  trainTimes: {
+    en: 'First\u00A0{{first}} · Last\u00A0{{last}}',
+    ar: 'الأول\u00A0{{first}} · الأخير\u00A0{{last}}',
+  },
 
   trainsEstimate: {
     en: 'Estimates for today from terminus departures, in Cairo time.',

@@ -1,4 +1,5 @@
 import { findHotlines } from '@raseef/shared';
+import { Redirect } from 'expo-router';
 import CopyIcon from 'lucide-react-native/icons/copy';
 import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
 import PhoneIcon from 'lucide-react-native/icons/phone';
@@ -10,7 +11,6 @@ import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
 import { layoutStyles, Row } from '../../../components/ui/Layout';
-import { NotFoundScreen } from '../../../components/ui/NotFoundScreen';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { useAnnouncement } from '../../../components/ui/use-announcement';
 import { useCommonText } from '../../../i18n/common-messages';
@@ -33,23 +33,21 @@ export function PortalScreen(): ReactElement {
   const draft = useRecords('complaintDrafts').items.find(({ id }) => id === draftId);
   const portal = findPortal(bundle);
   const [hotline] = findHotlines(bundle, 'complaints');
-  useAnnouncement(portal && `${t('notSent')}. ${t('notSentHint')}`);
-  if (!portal) return <NotFoundScreen title={t('portal')} />;
+  useAnnouncement(draft && `${t('notSent')}. ${t('notSentHint')}`);
+  if (!portal || !draft) return <Redirect href="/complaints" />;
 
   return (
     <ScreenFrame
       title={t('portal')}
       footer={
         <Row>
-          {draft && (
-            <Button
-              variant="secondary"
-              icon={CopyIcon}
-              label={t('copyAgain')}
-              onPress={() => copyText(draft.text.trim())}
-              style={layoutStyles.fill}
-            />
-          )}
+          <Button
+            variant="secondary"
+            icon={CopyIcon}
+            label={t('copyAgain')}
+            onPress={() => copyText(draft.text.trim())}
+            style={layoutStyles.fill}
+          />
           <IconButton
             icon={ExternalLinkIcon}
             label={tCommon('openInBrowser')}

@@ -5,10 +5,10 @@ import NewspaperIcon from 'lucide-react-native/icons/newspaper';
 import PhoneIcon from 'lucide-react-native/icons/phone';
 import { useState, type ReactElement } from 'react';
 import { ChannelList } from '../../../components/content/ChannelList';
-import { ChipGroup } from '../../../components/ui/ChipGroup';
 import { NothingPublished } from '../../../components/ui/EmptyState';
 import { ItemList } from '../../../components/ui/ItemList';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
+import { SegmentedTabs } from '../../../components/ui/SegmentedTabs';
 import { useSectionText } from '../../../i18n/section-messages';
 import { useBundle } from '../../../stores/hooks';
 import { ArticleCard, useArticles } from '../../articles';
@@ -75,8 +75,7 @@ export function MediaScreen(): ReactElement {
     <ScreenFrame title={title}>
       <ItemList
         header={
-          <ChipGroup
-            isTabList
+          <SegmentedTabs
             label={title}
             choices={TABS.map((value) => ({ value, label: t(value) }))}
             value={tab}

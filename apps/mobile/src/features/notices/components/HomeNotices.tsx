@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { NOTICE_APPEARANCE, useNoticeSummary } from '../../../components/metro/NoticeCard';
+import { NOTICE_APPEARANCE, useNoticeEnd } from '../../../components/metro/NoticeCard';
 import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { useFormatters } from '../../../i18n/format';
@@ -9,7 +9,7 @@ import { ServiceStatusRow } from './ServiceStatusRow';
 
 export function HomeNotices(): ReactElement {
   const { localize } = useFormatters();
-  const summarizeNotice = useNoticeSummary();
+  const describeEnd = useNoticeEnd();
   return (
     <RowGroup>
       {useServiceState().activeNotices.map((notice) => (
@@ -17,7 +17,7 @@ export function HomeNotices(): ReactElement {
           key={notice.id}
           {...NOTICE_APPEARANCE[notice.kind]}
           title={localize(notice, 'title')}
-          subtitle={summarizeNotice(notice)}
+          subtitle={describeEnd(notice)}
           onPress={() => router.push('/notices')}
         />
       ))}

@@ -4,10 +4,10 @@ import WalletIcon from 'lucide-react-native/icons/wallet';
 import { useState, type ReactElement } from 'react';
 import { GuideList } from '../../../components/content/GuideList';
 import { StationPlaceCard } from '../../../components/metro/StationPlaceCard';
-import { ChipGroup } from '../../../components/ui/ChipGroup';
 import { NothingPublished } from '../../../components/ui/EmptyState';
 import { ItemList } from '../../../components/ui/ItemList';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
+import { SegmentedTabs } from '../../../components/ui/SegmentedTabs';
 import { useFormatters } from '../../../i18n/format';
 import { useSectionText } from '../../../i18n/section-messages';
 import { useBundle } from '../../../stores/hooks';
@@ -33,8 +33,7 @@ export function SubscriptionsScreen(): ReactElement {
     <ScreenFrame title={title}>
       <ItemList
         header={
-          <ChipGroup
-            isTabList
+          <SegmentedTabs
             label={title}
             choices={TABS.map((value) => ({ value, label: t(value) }))}
             value={tab}

@@ -95,6 +95,7 @@ export function DepartureSheet({
         }))}
         value={selectedOffset}
         onChange={setDayOffset}
+        chipStyle={{ flexGrow: 0 }}
       />
       <Column gap="sm">
         <AppText variant="label">{t('hour')}</AppText>

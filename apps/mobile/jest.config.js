@@ -1,0 +1,35 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@shopify',
+  'standard-navigation',
+];
+
+function createProject(platform, testDirectories) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: testDirectories.map((directory) => `<rootDir>/${directory}/**/*.test.ts?(x)`),
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    // Node's builds: lucide's other one is .mjs, and axios's needs XMLHttpRequest.
+    moduleNameMapper: {
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      '^axios$': require.resolve('axios'),
+    },
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  testTimeout: 180_000,
+  // Stores and models have no platform code, so they run on one preset.
+  projects: [
+    createProject('android', ['src']),
+    createProject('ios', ['src/services', 'src/shell']),
+  ],
+};
