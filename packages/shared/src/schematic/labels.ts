@@ -118,7 +118,7 @@ export function placeLabel(
 
   const candidates = side ? [placeAt(createDesignedAnchor(side, request))] : [];
   const isClearBy = (zoom: number): boolean => candidates.some(({ minZoom }) => minZoom <= zoom);
-  if (!isClearBy(latest)) candidates.push(...placeOnEachSide(0));
+  if (!isClearBy(latest * metrics.textScale)) candidates.push(...placeOnEachSide(0));
   if (!isClearBy(ZOOM_RANGES.other.latest)) candidates.push(...placeOnEachSide(EXTRA_GAP));
   return candidates.reduce((best, label) => (label.minZoom < best.minZoom ? label : best));
 }

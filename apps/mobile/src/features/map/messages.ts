@@ -15,6 +15,7 @@ export const useMapText = createTranslationHook('map', {
   fitRoute: { en: 'Fit the whole route', ar: 'عرض المسار كاملًا' },
   clearRoute: { en: 'Clear the route', ar: 'إخفاء المسار' },
   clearStation: { en: 'Clear the selection', ar: 'إلغاء التحديد' },
+  openStation: { en: 'See station details', ar: 'عرض تفاصيل المحطة' },
   direct: { en: 'No changes', ar: 'بدون تبديل' },
   changeAt: { en: 'Change at {{stations}}', ar: 'التبديل في {{stations}}' },
   stepFreeOnly: { en: 'Step-free stations only', ar: 'محطات بدون سلالم فقط' },

@@ -2,7 +2,7 @@ import { BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
 import { useFocusEffect } from 'expo-router';
 import ListIcon from 'lucide-react-native/icons/list';
 import SearchIcon from 'lucide-react-native/icons/search';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -35,6 +35,7 @@ export function NetworkSheet({
   const t = useMapText();
   const tSection = useSectionText();
   const collapsedHeight = useCollapsedSheetHeight();
+  const snapPoints = useMemo(() => [collapsedHeight, '55%', '90%'], [collapsedHeight]);
   const [snapIndex, setSnapIndex] = useState(0);
   // The sheet must not cover a route or a station that another screen shows on the map.
   useFocusEffect(useCallback(() => setSnapIndex(0), []));
@@ -45,11 +46,7 @@ export function NetworkSheet({
   }
 
   return (
-    <MapSheet
-      snapPoints={[collapsedHeight, '55%', '90%']}
-      snapIndex={snapIndex}
-      onSnapIndexChange={setSnapIndex}
-    >
+    <MapSheet snapPoints={snapPoints} snapIndex={snapIndex} onSnapIndexChange={setSnapIndex}>
       <View style={styles.header}>
         <ScreenHeader
           isTab

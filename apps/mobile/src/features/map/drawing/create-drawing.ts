@@ -8,7 +8,6 @@ import {
 } from '@raseef/shared';
 import {
   createPicture,
-  Skia,
   type SkCanvas,
   type SkPicture,
   type SkTypefaceFontProvider,
