@@ -12,7 +12,7 @@ export function runExpo(
     [getRepositoryPath('node_modules/expo/bin/cli'), ...commandArguments],
     {
       cwd: projectDirectory,
-      stdio: ['ignore', 'pipe', 'inherit'],
+      stdio: 'pipe',
       env: {
         ...process.env,
         EXPO_OFFLINE: '1',

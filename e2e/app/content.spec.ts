@@ -1,3 +1,4 @@
+import { DAY_MS } from '@raseef/shared';
 import {
   createEmptyListsBundleJson,
   createSpecOnlyBundleJson,
@@ -77,7 +78,7 @@ test('content is stale after 7 days without a confirmation, and fresh after one'
   await app.open('/', { now: '2027-03-01T10:00:00Z' });
   await expect(app.getText('Where to?')).toBeVisible();
   await app.setAirplaneMode(true);
-  await page.clock.fastForward('192:00:00');
+  await page.clock.fastForward(8 * DAY_MS);
   await expect(app.getText('Content may be out of date')).toBeVisible();
   await app.setAirplaneMode(false);
   await expect(app.getText('Content may be out of date')).toBeHidden();

@@ -118,7 +118,7 @@ test.describe('hours', () => {
   test('station detail estimates the first and last trains', async ({ app }) => {
     await app.open('/station/maadi', { now });
     await expect(app.getGroup('First and last trains')).toContainText(
-      /Towards New El-MargFirst 05:42 · Last 00:07.*Estimates/,
+      /Towards New El-MargFirst\s05:42 · Last\s00:07.*Estimates/,
     );
   });
 

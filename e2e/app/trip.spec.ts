@@ -68,7 +68,7 @@ test('a leg on the trunk names both branches', async ({ app }) => {
 });
 
 test('another route is offered with its advantage', async ({ app }) => {
-  await app.open('/trip?from=helwan&to=boulak-el-dakrour');
+  await app.open('/trip?from=omm-el-masryeen&to=imbaba');
   await expect(app.getByTestId('trip-change')).toHaveCount(2);
   await app.choose(/^Fewer changes/);
   await expect(app.getByTestId('trip-change')).toHaveCount(1);

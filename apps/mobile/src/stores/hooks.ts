@@ -1,6 +1,7 @@
 import {
   getRiderCategoryIds,
   getServiceState,
+  MINUTE_MS,
   STANDARD_RIDER_CATEGORY,
   type Bundle,
   type ServiceState,
@@ -41,9 +42,12 @@ export function useNow(): Date {
   return useStore(useStores().clock, (state) => state.now);
 }
 
-/** The time since the server last confirmed the bundle. A clock that was set back also counts as age. */
+/** Whole minutes since the server last confirmed the bundle. A clock that was set back also counts. */
 export function useContentAgeMs(): number {
-  return Math.abs(useNow().getTime() - useContent((state) => state.confirmedAtMs));
+  const nowMs = useNow().getTime();
+  return useContent(
+    (state) => Math.floor(Math.abs(nowMs - state.confirmedAtMs) / MINUTE_MS) * MINUTE_MS,
+  );
 }
 
 /** Changes only when a notice starts or ends. */

@@ -1,8 +1,6 @@
-import { createPlaceSearch, memoizeByBundle, type PlaceMatch } from '@raseef/shared';
+import { createPlaceSearch, type PlaceMatch } from '@raseef/shared';
 import { useEffect, useMemo, useState } from 'react';
 import { useBundle } from '../../stores/hooks';
-
-const getPlaceSearch = memoizeByBundle(createPlaceSearch);
 
 interface StationSearchState {
   query: string;
@@ -19,12 +17,12 @@ export function useStationSearch(): StationSearchState {
   const [query, setQuery] = useState('');
 
   useEffect(() => {
-    const timer = setTimeout(() => getPlaceSearch(bundle), INDEX_DELAY_MS);
+    const timer = setTimeout(() => createPlaceSearch(bundle), INDEX_DELAY_MS);
     return () => clearTimeout(timer);
   }, [bundle]);
 
   const matches = useMemo(
-    () => (query.trim() === '' ? undefined : getPlaceSearch(bundle).search(query)),
+    () => (query.trim() === '' ? undefined : createPlaceSearch(bundle).search(query)),
     [bundle, query],
   );
   return { query, setQuery, matches };

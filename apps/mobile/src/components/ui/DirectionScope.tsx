@@ -21,7 +21,7 @@ export function DirectionScope({
   // Browsers take the direction from the `dir` attribute, and phones from the style.
   const platformProps =
     Platform.OS === 'web'
-      ? { style, dir: scopeDirection, lang: locale.language }
+      ? { style, dir: scopeDirection, lang: scopeDirection === 'rtl' ? 'ar' : 'en' }
       : { style: [style, { direction: scopeDirection }] };
   return (
     <DirectionContext value={scopeDirection}>
