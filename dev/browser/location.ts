@@ -9,7 +9,7 @@ import {
 const PERMISSIONS: Record<PermissionState, LocationPermission> = {
   prompt: 'undetermined',
   granted: 'granted',
-  denied: 'denied',
+  denied: 'blocked',
 };
 
 /** A browser returns to `prompt` when its dialog is dismissed, where a phone remembers the refusal. */
@@ -17,7 +17,7 @@ let hasPrompted = false;
 
 async function getPermission(): Promise<LocationPermission> {
   const { state } = await navigator.permissions.query({ name: 'geolocation' });
-  return state === 'prompt' && hasPrompted ? 'denied' : PERMISSIONS[state];
+  return state === 'prompt' && hasPrompted ? 'blocked' : PERMISSIONS[state];
 }
 
 function getPosition(): Promise<PositionResult> {

@@ -75,13 +75,14 @@ test.describe('reordering', () => {
 
   test('works with buttons and is remembered', async ({ app }) => {
     await app.press('Move Dokki → Helwan up');
-    await app.restart();
+    await app.restart('/trip');
     await expect(app.getGroup('Saved trips')).toContainText(REVERSED_ORDER);
   });
 
   test('works by dragging', async ({ app }) => {
     const handles = app.getByTestId('drag-handle');
     await handles.first().dragTo(handles.last(), { steps: 10 });
+    await app.press('Back');
     await expect(app.getGroup('Saved trips')).toContainText(REVERSED_ORDER);
   });
 });

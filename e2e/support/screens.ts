@@ -20,6 +20,7 @@ export const SECTION_PATHS = [
   '/contact',
   '/complaints',
   '/notices',
+  '/reorder-trips',
   '/downloads',
   '/privacy',
   '/credits',

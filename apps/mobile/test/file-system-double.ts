@@ -29,7 +29,14 @@ class Directory extends Entry {
 
 class File extends Entry {
   static createDownloadTask = jest.fn();
-  type = 'application/pdf';
+  get extension() {
+    return path.extname(this.uri);
+  }
+
+  /** Null for a non-ASCII name, as on Android. */
+  get type() {
+    return /\/\w+\.pdf$/.test(this.uri) ? 'application/pdf' : null;
+  }
 
   get size() {
     return statSync(this.uri).size;

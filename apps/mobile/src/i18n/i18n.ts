@@ -9,5 +9,7 @@ void i18n.init({
   fallbackLng: false,
   resources: {},
   initAsync: false,
+  keySeparator: false,
+  nsSeparator: false,
   interpolation: { escapeValue: false },
 });

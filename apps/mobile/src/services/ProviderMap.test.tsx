@@ -26,7 +26,9 @@ function renderMap() {
 
 it('fits the rider and the stations once the map is ready', () => {
   const { nativeMap } = renderMap();
+  jest.useFakeTimers();
   fireEvent(screen.root, 'mapReady');
+  jest.runAllTimers();
   expect(nativeMap.fitToCoordinates.mock.calls).toEqual([
     [
       [

@@ -20,6 +20,8 @@ export interface ProviderMapProps {
 }
 
 const INITIAL_SPAN = { latitudeDelta: 0.03, longitudeDelta: 0.03 };
+/** A command sent in the same frame as `mapPadding` runs before the padding applies. */
+const FIT_DELAY_MS = 100;
 const EDGE_PADDING = { top: 56, right: 48, bottom: 32, left: 48 };
 
 function toLatLng({ lat, lng }: Coordinates): LatLng {
@@ -39,11 +41,16 @@ export function ProviderMap({
   useEffect(() => {
     if (!isReady) return;
     const positions = [rider.position, ...stations.map((station) => station.position)];
-    mapRef.current?.fitToCoordinates(positions.map(toLatLng), {
-      edgePadding: EDGE_PADDING,
-      animated: false,
-    });
-  }, [isReady, rider.position, stations]);
+    const timer = setTimeout(
+      () =>
+        mapRef.current?.fitToCoordinates(positions.map(toLatLng), {
+          edgePadding: EDGE_PADDING,
+          animated: false,
+        }),
+      FIT_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [insets.bottom, isReady, rider.position, stations]);
 
   return (
     <MapView

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { WebPage } from './WebPage';
 
 const PORTAL_URL = 'https://portal.test/';
@@ -43,6 +44,25 @@ it.each(['error', 'httpError', 'renderProcessGone'])(
     expect(onError).toHaveBeenCalledTimes(1);
   },
 );
+
+it('leaves an HTTP error after the first page to the site', () => {
+  const { onError } = renderPage();
+  fireEvent(screen.root, 'navigationStateChange', { url: PORTAL_URL, loading: false });
+  fireEvent(screen.root, 'httpError', { nativeEvent: { statusCode: 422 } });
+  expect(onError).not.toHaveBeenCalled();
+});
+
+it("returns to the site's previous page on the system's Back", () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const nativeView = { goBack: jest.fn() };
+  render(<WebPage url={PORTAL_URL} onLoad={() => {}} />, { createNodeMock: () => nativeView });
+  fireEvent(screen.root, 'navigationStateChange', {
+    url: 'https://portal.test/terms',
+    canGoBack: true,
+  });
+  addListener.mock.calls[0][1]();
+  expect(nativeView.goBack).toHaveBeenCalledTimes(1);
+});
 
 it('keeps the URL of an embed inside its attribute', () => {
   renderPage({ isEmbed: true, url: 'https://video.test/"><script>' });

@@ -1,6 +1,7 @@
 import { isHttpsUrl } from '@raseef/shared';
 import Constants from 'expo-constants';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { BackHandler } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 export interface WebPageProps {
@@ -34,8 +35,23 @@ export function WebPage({
   const source =
     isEmbed && openedUrl === undefined ? createEmbedSource(url) : { uri: openedUrl ?? url };
 
+  const webViewRef = useRef<WebView>(null);
+  const [canGoBack, setCanGoBack] = useState(false);
+  const hasLoadedRef = useRef(false);
+
+  // Android's Back returns to the site's previous page before it leaves the screen.
+  useEffect(() => {
+    if (!canGoBack) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      webViewRef.current?.goBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [canGoBack]);
+
   return (
     <WebView
+      ref={webViewRef}
       aria-label={title}
       source={source}
       incognito
@@ -54,10 +70,16 @@ export function WebPage({
         if (isHttpsUrl(nativeEvent.targetUrl)) setOpenedUrl(nativeEvent.targetUrl);
       }}
       onNavigationStateChange={(state) => {
-        if (!state.loading) onLoad(state.url);
+        setCanGoBack(state.canGoBack);
+        if (state.loading) return;
+        hasLoadedRef.current = true;
+        onLoad(state.url);
       }}
       onError={onError}
-      onHttpError={onError}
+      // Later HTTP errors, such as a rejected form, are the site's to show.
+      onHttpError={() => {
+        if (!hasLoadedRef.current) onError();
+      }}
       onRenderProcessGone={onError}
       onContentProcessDidTerminate={onError}
     />

@@ -75,9 +75,10 @@ describe('against a server', () => {
 describe('the timeout', () => {
   function startRequest() {
     jest.useFakeTimers();
-    const get = jest.spyOn(axios, 'get').mockReturnValueOnce(new Promise(() => {}));
+    const adapter = jest.fn(() => new Promise(() => {}));
+    jest.replaceProperty(axios.defaults, 'adapter', adapter);
     void createContentApi('https://api.test').getBundle();
-    return get.mock.calls[0][1];
+    return adapter.mock.calls[0][0];
   }
 
   afterEach(() => jest.useRealTimers());

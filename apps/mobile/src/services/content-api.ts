@@ -1,5 +1,5 @@
 import { applyBundlePatch, isRelativeMediaUrl } from '@raseef/shared';
-import axios, { type AxiosResponse } from 'axios';
+import { create as createHttpClient, isCancel, type AxiosResponse } from 'axios';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
 /** The JSON text of a bundle, exactly as the server serves it. */
@@ -30,17 +30,19 @@ async function getText(url: string, etag: string | undefined): Promise<AxiosResp
   const controller = new AbortController();
   let timer = setTimeout(() => controller.abort(), IDLE_TIMEOUT_MS);
   try {
-    return await axios.get<string>(url, {
-      responseType: 'text',
-      withCredentials: false,
-      headers: etag === undefined ? {} : { 'If-None-Match': etag },
-      validateStatus: (status) => status === 200 || (status === NOT_MODIFIED && etag !== undefined),
-      signal: controller.signal,
-      onDownloadProgress: () => {
-        clearTimeout(timer);
-        timer = setTimeout(() => controller.abort(), IDLE_TIMEOUT_MS);
+    return await createHttpClient({ responseType: 'text', withCredentials: false }).get<string>(
+      url,
+      {
+        headers: etag === undefined ? {} : { 'If-None-Match': etag },
+        validateStatus: (status) =>
+          status === 200 || (status === NOT_MODIFIED && etag !== undefined),
+        signal: controller.signal,
+        onDownloadProgress: () => {
+          clearTimeout(timer);
+          timer = setTimeout(() => controller.abort(), IDLE_TIMEOUT_MS);
+        },
       },
-    });
+    );
   } finally {
     clearTimeout(timer);
   }
@@ -77,7 +79,7 @@ export function createContentApi(apiUrl: string): ContentApi {
         return await getPatchedBundle(cached);
       } catch (error) {
         // A second request after a timeout would only double the wait.
-        if (axios.isCancel(error)) throw error;
+        if (isCancel(error)) throw error;
         return getFullBundle(cached.etag);
       }
     },

@@ -26,6 +26,7 @@ function downloadWith(content, finish = (file) => file, request = {}) {
     url: 'https://api.test/a.pdf',
     localPath: LOCAL_PATH,
     sizeBytes: 4,
+    signal: new AbortController().signal,
     onProgress: () => {},
     ...request,
   });
@@ -60,6 +61,14 @@ it.each([
   ['ends without a file', () => null],
 ])('leaves nothing when a download %s', async (_name, finish) => {
   await expect(downloadWith('%P', finish)).rejects.toThrow();
+  expect(listPdfFiles()).toEqual([]);
+});
+
+it('leaves nothing when an aborted task never settles', async () => {
+  const controller = new AbortController();
+  const download = downloadWith('%P', () => new Promise(() => {}), { signal: controller.signal });
+  controller.abort();
+  await expect(download).rejects.toThrow('aborted');
   expect(listPdfFiles()).toEqual([]);
 });
 

@@ -49,13 +49,21 @@ function deleteDirectory(directory: Directory): void {
   if (directory.exists) directory.delete();
 }
 
+/** On Android, a task that is cancelled between two reads never settles. */
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) =>
+    signal.addEventListener('abort', () => reject(new Error('The download was aborted'))),
+  );
+}
+
 async function openInViewer(localPath: string): Promise<unknown> {
   const file = resolveFile(localPath);
   // expo-linking cannot open a local file on either platform.
   if (Platform.OS === 'ios') return shareAsync(file.uri);
   return startActivityAsync('android.intent.action.VIEW', {
     data: file.contentUri,
-    type: file.type,
+    // Android derives a type only from an ASCII file name.
+    type: new File(Paths.cache, `file${file.extension}`).type,
     flags: FLAG_GRANT_READ_URI_PERMISSION,
   });
 }
@@ -70,10 +78,13 @@ export const deviceFiles: FileService = {
     const targetFile = resolveFile(localPath);
     try {
       partialDirectory.create({ intermediates: true, idempotent: true });
-      const downloadedFile = await File.createDownloadTask(url, partialFile, {
+      const task = File.createDownloadTask(url, partialFile, {
         signal,
+        // An iOS background session would wait for a connection instead of failing.
+        sessionType: 'foreground',
         onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
-      }).downloadAsync();
+      });
+      const downloadedFile = await Promise.race([task.downloadAsync(), rejectOnAbort(signal)]);
       if (downloadedFile?.size !== sizeBytes) {
         throw new Error(`Downloaded ${downloadedFile?.size ?? 0} bytes, expected ${sizeBytes}`);
       }

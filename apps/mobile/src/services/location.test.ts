@@ -47,6 +47,11 @@ it('never prompts again after a refusal, even where Android would allow it', asy
   expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
+it('reports a restricted permission as blocked', async () => {
+  getForegroundPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: false });
+  expect(await locateRider(deviceLocation)).toEqual({ status: 'blocked' });
+});
+
 it('does not count the permission dialog against the timeout', async () => {
   getForegroundPermissionsAsync.mockResolvedValueOnce({ status: 'undetermined' });
   requestForegroundPermissionsAsync.mockReturnValue(

@@ -6,10 +6,14 @@ import {
   getLastKnownPositionAsync,
   hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
+  type LocationPermissionResponse,
 } from 'expo-location';
 
-/** iOS reports a restricted permission as denied. */
-export type LocationPermission = 'undetermined' | 'granted' | 'denied';
+/**
+ * `blocked` can be changed only in the phone's settings. `denied` can be requested again; Android
+ * also reports it when an "Only this time" grant has expired.
+ */
+export type LocationPermission = 'undetermined' | 'granted' | 'denied' | 'blocked';
 
 export type PositionResult =
   | { status: 'located'; position: Coordinates; isApproximate: boolean }
@@ -43,9 +47,13 @@ async function readPosition(): Promise<PositionResult> {
   };
 }
 
+function toPermission({ status, canAskAgain }: LocationPermissionResponse): LocationPermission {
+  return status === 'denied' && !canAskAgain ? 'blocked' : status;
+}
+
 export const deviceLocation: LocationService = {
-  getPermission: async () => (await getForegroundPermissionsAsync()).status,
-  requestPermission: async () => (await requestForegroundPermissionsAsync()).status,
+  getPermission: () => getForegroundPermissionsAsync().then(toPermission),
+  requestPermission: () => requestForegroundPermissionsAsync().then(toPermission),
 
   // getCurrentPositionAsync has neither a timeout nor a way to cancel.
   getPosition: () =>
@@ -57,7 +65,7 @@ export const deviceLocation: LocationService = {
     }),
 };
 
-export type LocateResult = PositionResult | { status: 'denied' };
+export type LocateResult = PositionResult | { status: 'denied' | 'blocked' };
 
 /** Prompts only while the permission is undetermined, so a refusal is never asked again. */
 export async function locateRider(
@@ -70,7 +78,8 @@ export async function locateRider(
       onStep?.('asking');
       permission = await location.requestPermission();
     }
-    if (permission !== 'granted') return { status: 'denied' };
+    if (permission !== 'granted')
+      return { status: permission === 'blocked' ? 'blocked' : 'denied' };
     onStep?.('locating');
     return await location.getPosition();
   } catch {

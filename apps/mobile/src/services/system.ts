@@ -10,6 +10,7 @@ export interface SystemService {
   appVersion: string;
   getLanguageCode(): string | undefined;
   createUuid(): string;
+  isForeground(): boolean;
   /** False only when the device is known to have no connection. */
   isConnected(): Promise<boolean>;
   subscribeToConnectivity(listener: (isConnected: boolean) => void): Unsubscribe;
@@ -20,6 +21,7 @@ export const deviceSystem: SystemService = {
   appVersion: Constants.expoConfig?.version ?? '',
   getLanguageCode: () => getLocales()[0].languageCode ?? undefined,
   createUuid: () => randomUUID(),
+  isForeground: () => AppState.currentState === 'active',
   isConnected: () =>
     getNetworkStateAsync().then(
       (state) => state.isConnected !== false,

@@ -1,33 +1,22 @@
-import { useFonts } from 'expo-font';
 import { LocaleProvider, Stack } from 'expo-router';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
-import { useStore } from 'zustand';
+import type { ReactElement } from 'react';
 import { FailedLinkSheet } from '../components/content/FailedLinkSheet';
+import { Deferred } from '../components/ui/Deferred';
 import { DirectionScope } from '../components/ui/DirectionScope';
 import { layoutStyles } from '../components/ui/Layout';
 import { ToastHost } from '../components/ui/Toast';
 import { useLocale } from '../i18n/locale';
-import { useContent, useStores } from '../stores/hooks';
-import { FONT_ASSETS } from '../theme/fonts';
+import { useContent } from '../stores/hooks';
 import { useTheme } from '../theme/theme';
 import { CrashScreen } from './CrashScreen';
 import { FirstLaunchScreen } from './FirstLaunchScreen';
 
-export function RootLayout(): ReactElement | null {
+export function RootLayout(): ReactElement {
   const { colours, scheme, isMotionReduced } = useTheme();
   const { direction } = useLocale();
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const hasReadStorage = useStore(useStores().launch, (state) => state.hasReadStorage);
   const hasBundle = useContent((state) => state.bundle !== undefined);
-  const isReady = hasReadStorage && (areFontsLoaded || fontError !== null);
 
-  useEffect(() => {
-    if (isReady) hideSplashScreen();
-  }, [isReady]);
-
-  if (!isReady) return null;
   return (
     <LocaleProvider direction={direction}>
       <DirectionScope style={[layoutStyles.fill, { backgroundColor: colours.canvas }]}>
@@ -45,7 +34,9 @@ export function RootLayout(): ReactElement | null {
           <FirstLaunchScreen />
         )}
         <FailedLinkSheet />
-        <ToastHost />
+        <Deferred>
+          <ToastHost />
+        </Deferred>
       </DirectionScope>
     </LocaleProvider>
   );

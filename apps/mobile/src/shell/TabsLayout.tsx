@@ -1,13 +1,35 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { DirectionScope } from '../components/ui/DirectionScope';
+import { layoutStyles } from '../components/ui/Layout';
 import { RideGuide } from '../features/ride';
+import { LocaleContext, useLocale } from '../i18n/locale';
+import { ThemeContext, useTheme } from '../theme/theme';
 import { TabBar } from './TabBar';
+
+/** A hidden tab follows a change of language or theme in the background, so the visible one answers first. */
+function TabScope({ children }: { children: ReactNode }): ReactElement {
+  const isFocused = useIsFocused();
+  const locale = useLocale();
+  const theme = useTheme();
+  const deferredLocale = useDeferredValue(locale);
+  const deferredTheme = useDeferredValue(theme);
+  return (
+    <ThemeContext value={isFocused ? theme : deferredTheme}>
+      <LocaleContext value={isFocused ? locale : deferredLocale}>
+        <DirectionScope style={layoutStyles.fill}>{children}</DirectionScope>
+      </LocaleContext>
+    </ThemeContext>
+  );
+}
 
 export function TabsLayout(): ReactElement {
   return (
     <>
       <Tabs
-        screenOptions={{ headerShown: false, freezeOnBlur: true }}
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <TabScope>{children}</TabScope>}
         tabBar={(props) => <TabBar {...props} />}
       />
       <RideGuide />

@@ -61,7 +61,6 @@ export function startBackgroundTasks(services: Services, stores: Stores): () => 
     }),
   ];
 
-  void didSucceed(services.files.deletePartialFiles());
   void synchronizeStores();
   return () => {
     stopTimers();

@@ -65,7 +65,7 @@ it('keeps unread records when the rider saves while reads fail', async () => {
   const app = await launchStores({
     storage: { ...storage, getItem: () => Promise.reject(new Error('busy')) },
   });
-  expect(app.stores.launch.getState().hasUnreadStores).toBe(true);
+  expect(app.stores.storageStatus.getState().hasUnreadStores).toBe(true);
   await saveTrip(app, createTrip('gym', 2));
   expect(getTripIds(await launchStores({ storage }))).toEqual(['work', 'home', 'gym']);
 });

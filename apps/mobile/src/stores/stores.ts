@@ -22,8 +22,7 @@ export interface Stores {
   content: StoreApi<ContentState>;
   downloads: StoreApi<DownloadsState>;
   errorLog: RecordStore<ErrorEntry>;
-  /** `hasReadStorage` is set when the first attempt has ended, successfully or not. */
-  launch: StoreApi<{ hasReadStorage: boolean; hasUnreadStores: boolean }>;
+  storageStatus: StoreApi<{ hasUnreadStores: boolean }>;
   preferences: StoreApi<PreferencesState>;
   records: RiderRecordStores;
   /** Sheets that are mounted once and opened from any screen. */
@@ -40,7 +39,7 @@ export function createStores(services: Services): Stores {
     content: createContentStore(services, logError),
     downloads: createDownloadsStore(services, records.downloadedFiles, logError),
     errorLog,
-    launch: createStore(() => ({ hasReadStorage: false, hasUnreadStores: false })),
+    storageStatus: createStore(() => ({ hasUnreadStores: false })),
     preferences: createPreferencesStore(services, logError),
     records,
     overlays: createStore(() => ({ isRideGuideOpen: true })),
@@ -50,12 +49,17 @@ export function createStores(services: Services): Stores {
 }
 
 /** Reads every store that has not been read successfully yet. */
-export async function loadStores({ content, launch, preferences, records }: Stores): Promise<void> {
+export async function loadStores({
+  content,
+  preferences,
+  records,
+  storageStatus,
+}: Stores): Promise<void> {
   const states = [content, preferences, ...Object.values(records)].map((store) => store.getState());
   const results = await Promise.all(
     states.filter((state) => !state.isLoaded).map((state) => state.load()),
   );
-  launch.setState({ hasReadStorage: true, hasUnreadStores: results.includes(false) });
+  storageStatus.setState({ hasUnreadStores: results.includes(false) });
 }
 
 /** Deletes everything the rider has stored. The cached public content stays. */

@@ -47,7 +47,7 @@ export function ExternalPage({
     <View style={layoutStyles.fill}>
       <Row style={styles.addressBar}>
         {loadedUrl === undefined ? (
-          <ActivityIndicator aria-label={t('loading')} color={colours.primary} />
+          <ActivityIndicator accessible accessibilityLabel={t('loading')} color={colours.primary} />
         ) : (
           <Icon icon={LockIcon} size={16} />
         )}

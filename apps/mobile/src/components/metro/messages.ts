@@ -14,7 +14,7 @@ export const useMetroText = createTranslationHook('metro', {
   line: { en: 'Line', ar: 'الخط' },
   matchedAlias: { en: 'Also called {{name}}', ar: 'تُعرف أيضًا باسم {{name}}' },
   matchedLandmark: { en: '{{name}} · {{distance}}', ar: '{{name}} · {{distance}}' },
-  tooFarToWalk: { en: 'Too far to walk', ar: 'أبعد من أن تصله مشيًا' },
+  tooFarToWalk: { en: 'Too far to walk', ar: 'المسافة بعيدة على المشي' },
   tripEnds: { en: '{{origin}} → {{destination}}', ar: '{{origin}} ← {{destination}}' },
   towards: { en: 'Towards {{termini}}', ar: 'اتجاه {{termini}}' },
   sameStation: { en: 'Same station', ar: 'المحطة نفسها' },

@@ -60,7 +60,12 @@ export function LoadingState({ label }: { label: string }): ReactElement {
   useAnnouncement(label);
   return (
     <Column style={styles.container}>
-      <ActivityIndicator aria-label={label} size="large" color={colours.primary} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={label}
+        size="large"
+        color={colours.primary}
+      />
       <AppText aria-hidden colour="textMuted" align="center">
         {label}
       </AppText>

@@ -1,11 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { ContentRefreshControl } from './ContentRefreshControl';
 import { Column } from './Layout';
 import { useContentPadding } from './ScreenFrame';
 import { SCROLL_PROPS } from './ScrollArea';
+import { useChangeEffect } from './use-change-effect';
 
 interface ItemListProps<Item> {
   items: readonly Item[];
@@ -21,6 +22,9 @@ interface ItemListProps<Item> {
   scrollResetKey?: string;
 }
 
+const DRAW_DISTANCE = 200;
+/** A screenful in one pass. The default of two items a pass takes five layouts to fill the screen. */
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 8 };
 const MAINTAIN_NO_POSITION = { disabled: true };
 
 /** The one virtualized list. */
@@ -35,13 +39,15 @@ export function ItemList<Item>({
   scrollResetKey,
 }: ItemListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
+  useChangeEffect(scrollResetKey, () => listRef.current?.scrollToTop({ animated: false }));
 
   return (
     <FlashList
       {...SCROLL_PROPS}
       ref={listRef}
       data={items}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_RENDER_OPTIONS}
       keyExtractor={getKey}
       getItemType={getItemType}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}

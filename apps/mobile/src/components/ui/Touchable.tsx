@@ -1,5 +1,6 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -19,6 +20,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 
 /** The one press primitive: a role, a 44-point target and visible feedback. */
 export function Touchable({
+  role = 'button',
   onPress,
   style,
   disabled,
@@ -40,7 +42,8 @@ export function Touchable({
 
   return (
     <Pressable
-      role="button"
+      // iOS has no trait for a tab, which VoiceOver would read as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       accessibilityLanguage={language}
       {...pressableProps}
       disabled={disabled}

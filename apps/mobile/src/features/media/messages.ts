@@ -1,7 +1,7 @@
 import { createTranslationHook } from '../../i18n/messages';
 
 export const useMediaText = createTranslationHook('media', {
-  press: { en: 'Press', ar: 'البيانات' },
+  press: { en: 'Press', ar: 'بيانات صحفية' },
   gallery: { en: 'Gallery', ar: 'الصور' },
   videos: { en: 'Videos', ar: 'الفيديو' },
   contact: { en: 'Contact', ar: 'التواصل' },

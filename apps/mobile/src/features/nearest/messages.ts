@@ -24,6 +24,7 @@ export const useNearestText = createTranslationHook('nearest', {
     en: 'There is no signal underground. Try again outdoors, or search for a station.',
     ar: 'الإشارة لا تصل تحت الأرض. حاول في مكان مفتوح، أو ابحث عن المحطة باسمها.',
   },
+  allow: { en: 'Allow location', ar: 'السماح بتحديد الموقع' },
   openSettings: { en: 'Open settings', ar: 'فتح الإعدادات' },
   settingsFailed: {
     en: 'Could not open settings. Open them yourself and allow location.',

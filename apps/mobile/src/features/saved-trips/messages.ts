@@ -15,7 +15,7 @@ export const useSavedTripText = createTranslationHook('savedTrips', {
   name: { en: 'Trip name', ar: 'اسم الرحلة' },
   nameLength: { en: 'Use 1 to {{max}} characters.', ar: 'اكتب من حرف واحد إلى {{max}} حرفًا.' },
   reorder: { en: 'Reorder', ar: 'ترتيب' },
-  done: { en: 'Done', ar: 'تم' },
+  reorderTitle: { en: 'Reorder saved trips', ar: 'ترتيب الرحلات المحفوظة' },
   moveUp: { en: 'Move {{name}} up', ar: 'نقل {{name}} إلى أعلى' },
   moveDown: { en: 'Move {{name}} down', ar: 'نقل {{name}} إلى أسفل' },
   moved: { en: '{{name}} is now number {{position}}', ar: 'أصبح ترتيب {{name}} رقم {{position}}' },

@@ -28,7 +28,7 @@ export const useSubscriptionText = createTranslationHook('subscriptions', {
   },
   posterNote: {
     en: 'Raseef counts the stops after you board. Posters in stations also count the station where you board.',
-    ar: 'يحسب رصيف المحطات بعد محطة الركوب، أما لوحات الأسعار في المحطات فتحسب محطة الركوب أيضًا.',
+    ar: 'يحسب التطبيق عدد المحطات بعد محطة الركوب، أما لوحات الأسعار في المحطات فتحسب محطة الركوب أيضًا.',
   },
   standardFareNote: {
     en: 'This category pays the standard ticket price.',

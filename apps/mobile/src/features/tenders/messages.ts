@@ -62,7 +62,7 @@ export const useTenderText = createTranslationHook('tenders', {
   noSpace: { en: 'Not enough free space', ar: 'المساحة على هاتفك غير كافية' },
   noSpaceHint: {
     en: 'This download needs {{size}} free.',
-    ar: 'يحتاج التنزيل إلى {{size}} خالية.',
+    ar: 'يحتاج التنزيل إلى مساحة خالية قدرها {{size}}.',
   },
   downloads: { en: 'Downloaded files', ar: 'الملفات التي نزّلتها' },
   noDownloads: { en: 'No downloaded files', ar: 'لم تنزّل أي ملف بعد' },

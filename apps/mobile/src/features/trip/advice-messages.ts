@@ -53,10 +53,10 @@ export const useAdviceText = createTranslationHook('tripAdvice', {
     en: 'The elevator at {{station}} is out of service.',
     ar: 'مصعد محطة {{station}} خارج الخدمة.',
   },
-  notRunning: { en: 'The metro is shut at this time', ar: 'المترو متوقف في هذا الوقت' },
+  notRunning: { en: 'The metro is shut at this time', ar: 'هذا الوقت خارج مواعيد تشغيل المترو' },
   notRunningHint: {
     en: 'The first train leaves {{station}} at about {{time}}.',
-    ar: 'يتحرك أول قطار من {{station}} نحو الساعة {{time}}.',
+    ar: 'يتحرك أول قطار من {{station}} حوالي الساعة {{time}}.',
   },
   missedConnection: {
     en: 'You would miss the last connecting train',
@@ -64,6 +64,6 @@ export const useAdviceText = createTranslationHook('tripAdvice', {
   },
   missedConnectionHint: {
     en: 'The last train on {{line}} leaves {{station}} at about {{time}}, before you get there.',
-    ar: 'يتحرك آخر قطار على {{line}} من {{station}} نحو الساعة {{time}}، أي قبل وصولك.',
+    ar: 'يتحرك آخر قطار على {{line}} من {{station}} حوالي الساعة {{time}}، أي قبل وصولك.',
   },
 });

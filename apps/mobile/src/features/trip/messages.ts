@@ -15,9 +15,9 @@ export const useTripText = createTranslationHook('trip', {
   minute: { en: 'Minute', ar: 'الدقيقة' },
   today: { en: 'Today', ar: 'اليوم' },
   tomorrow: { en: 'Tomorrow', ar: 'غدًا' },
-  confirmDeparture: { en: 'Leave at {{time}}', ar: 'التحرك {{time}}' },
-  arrival: { en: 'Arrive about {{time}}', ar: 'الوصول نحو {{time}}' },
-  direct: { en: 'No changes', ar: 'دون تبديل' },
+  confirmDeparture: { en: 'Leave at {{time}}', ar: 'التحرك الساعة {{time}}' },
+  arrival: { en: 'Arrive about {{time}}', ar: 'الوصول حوالي الساعة {{time}}' },
+  direct: { en: 'No changes', ar: 'بدون تبديل' },
   changes: {
     en: { one: '1 change', other: '{{count}} changes' },
     ar: { one: 'تبديل واحد', two: 'تبديلان', few: '{{count}} تبديلات', many: '{{count}} تبديلًا' },

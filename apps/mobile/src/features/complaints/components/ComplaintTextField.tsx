@@ -1,6 +1,7 @@
-import { useCallback, useEffect, useRef, type ReactElement, type RefObject } from 'react';
-import { Keyboard, ScrollView, TextInput, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
+import { ScrollView, View } from 'react-native';
 import { TextField } from '../../../components/ui/TextField';
+import { useIsKeyboardOpen } from '../hooks/use-is-keyboard-open';
 import { useComplaintText } from '../messages';
 import { COMPLAINT_LIMITS, findLengthError, type ComplaintField } from '../model/complaint-rules';
 
@@ -21,33 +22,28 @@ export function ComplaintTextField({
   onChange,
 }: ComplaintTextFieldProps): ReactElement {
   const t = useComplaintText();
-  const inputRef = useRef<TextInput>(null);
+  const isKeyboardOpen = useIsKeyboardOpen();
+  const [isFocused, setIsFocused] = useState(false);
   const offsetRef = useRef(0);
   const lengthError = findLengthError(field, value);
   const isErrorShown = lengthError && (showsErrors || lengthError.key === 'tooLong');
 
   // iOS does not scroll a multiline field clear of the keyboard by itself.
-  const scrollIntoView = useCallback(() => {
-    if (inputRef.current?.isFocused() && Keyboard.isVisible())
-      scrollRef.current?.scrollTo({ y: offsetRef.current });
-  }, [scrollRef]);
-
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', scrollIntoView);
-    return () => subscription.remove();
-  }, [scrollIntoView]);
+    if (isFocused && isKeyboardOpen) scrollRef.current?.scrollTo({ y: offsetRef.current });
+  }, [isFocused, isKeyboardOpen, scrollRef]);
 
   return (
     <View onLayout={({ nativeEvent }) => (offsetRef.current = nativeEvent.layout.y)}>
       <TextField
-        ref={inputRef}
         label={t(field)}
         value={value}
         multiline={field === 'text'}
         placeholder={field === 'text' ? t('textPlaceholder') : undefined}
         maxCharacterCount={COMPLAINT_LIMITS[field].max}
         error={isErrorShown ? t(lengthError.key, { count: lengthError.limit }) : undefined}
-        onFocus={scrollIntoView}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         onChangeText={onChange}
       />
     </View>

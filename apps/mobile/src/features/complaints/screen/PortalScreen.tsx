@@ -19,6 +19,7 @@ import { useRouteParam } from '../../../navigation/navigation';
 import { useBundle, useRecords } from '../../../stores/hooks';
 import { createThemedStyles } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
+import { useIsKeyboardOpen } from '../hooks/use-is-keyboard-open';
 import { useComplaintText } from '../messages';
 import { findPortal } from '../model/complaint-rules';
 
@@ -33,37 +34,41 @@ export function PortalScreen(): ReactElement {
   const draft = useRecords('complaintDrafts').items.find(({ id }) => id === draftId);
   const portal = findPortal(bundle);
   const [hotline] = findHotlines(bundle, 'complaints');
+  const isKeyboardOpen = useIsKeyboardOpen();
   useAnnouncement(draft && `${t('notSent')}. ${t('notSentHint')}`);
   if (!portal || !draft) return <Redirect href="/complaints" />;
 
   return (
     <ScreenFrame
       title={t('portal')}
+      // The portal's form needs all the room above the keyboard.
       footer={
-        <Row>
-          <Button
-            variant="secondary"
-            icon={CopyIcon}
-            label={t('copyAgain')}
-            onPress={() => copyText(draft.text.trim())}
-            style={layoutStyles.fill}
-          />
-          <IconButton
-            icon={ExternalLinkIcon}
-            label={tCommon('openInBrowser')}
-            onPress={() => openLink(portal.url)}
-          />
-          {hotline && (
-            <IconButton
-              icon={PhoneIcon}
-              label={localize(hotline, 'label')}
-              onPress={() => openLink(hotline.url)}
+        !isKeyboardOpen && (
+          <Row>
+            <Button
+              variant="secondary"
+              icon={CopyIcon}
+              label={t('copyAgain')}
+              onPress={() => copyText(draft.text.trim())}
+              style={layoutStyles.fill}
             />
-          )}
-        </Row>
+            <IconButton
+              icon={ExternalLinkIcon}
+              label={tCommon('openInBrowser')}
+              onPress={() => openLink(portal.url)}
+            />
+            {hotline && (
+              <IconButton
+                icon={PhoneIcon}
+                label={localize(hotline, 'label')}
+                onPress={() => openLink(hotline.url)}
+              />
+            )}
+          </Row>
+        )
       }
     >
-      <View accessible style={styles.reminder}>
+      <View accessible style={[styles.reminder, isKeyboardOpen && styles.hidden]}>
         <AppText variant="label" colour="warning" maxScale={1.4}>
           {t('notSent')}
         </AppText>
@@ -77,6 +82,7 @@ export function PortalScreen(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colours) => ({
+  hidden: { display: 'none' },
   reminder: {
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,

@@ -29,7 +29,7 @@ export function UnreadRecordsWarning(): ReactElement | null {
   const t = useHomeText();
   const tCommon = useCommonText();
   const stores = useStores();
-  if (!useStore(stores.launch, (state) => state.hasUnreadStores)) return null;
+  if (!useStore(stores.storageStatus, (state) => state.hasUnreadStores)) return null;
   return (
     <Callout isAnnounced tone="warning" title={t('unreadTitle')} body={t('unreadHint')}>
       <Button variant="secondary" label={tCommon('retry')} onPress={() => loadStores(stores)} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
+import { Deferred } from '../../../components/ui/Deferred';
 import { LanguageToggle } from '../../../components/ui/LanguageToggle';
 import { Logo } from '../../../components/ui/Logo';
 import { Screen } from '../../../components/ui/Screen';
@@ -30,7 +31,9 @@ export function HomeScreen(): ReactElement {
       <HomeNotices />
       <SavedTripShortcuts />
       <FavouriteStations />
-      <SectionTiles />
+      <Deferred>
+        <SectionTiles />
+      </Deferred>
     </Screen>
   );
 }

@@ -19,7 +19,7 @@ import { useOpenTrip } from '../../../navigation/use-open-trip';
 import { useNearestText } from '../messages';
 import { OpenSettingsButton } from './OpenSettingsButton';
 
-interface NearestListProps {
+export interface NearestListProps {
   nearest: StationDistance[];
   isApproximate: boolean;
   isStepFreeOnly: boolean;

@@ -8,20 +8,19 @@ import { useContentPadding } from '../../../components/ui/ScreenFrame';
 import { ScrollArea } from '../../../components/ui/ScrollArea';
 import { openStation } from '../../../navigation/navigation';
 import { useServices } from '../../../services/services';
-import { useBundle, usePreference, useServiceState } from '../../../stores/hooks';
+import { useBundle, useServiceState } from '../../../stores/hooks';
 import { useTheme } from '../../../theme/theme';
-import { NearestList } from '../components/NearestList';
+import { NearestList, type NearestListProps } from '../components/NearestList';
 import { useNearestText } from '../messages';
 
-interface NearestMapViewProps {
+interface NearestMapViewProps extends Omit<NearestListProps, 'nearest'> {
   position: Coordinates;
-  isApproximate: boolean;
 }
 
 const NEAREST_COUNT = 5;
 const SNAP_POINTS = ['22%', '50%', '100%'];
 
-export function NearestMapView({ position, isApproximate }: NearestMapViewProps): ReactElement {
+export function NearestMapView({ position, ...listProps }: NearestMapViewProps): ReactElement {
   const t = useNearestText();
   const bundle = useBundle();
   const service = useServiceState();
@@ -29,7 +28,7 @@ export function NearestMapView({ position, isApproximate }: NearestMapViewProps)
   const { colours, scheme, isLargeText } = useTheme();
   const { getStationName } = useNetwork();
   const contentPadding = useContentPadding();
-  const [isStepFreeOnly, setIsStepFreeOnly] = useState(usePreference('stepFree'));
+  const { isStepFreeOnly } = listProps;
   const [snapIndex, setSnapIndex] = useState(isLargeText ? 2 : 1);
   const [height, setHeight] = useState(0);
 
@@ -54,14 +53,7 @@ export function NearestMapView({ position, isApproximate }: NearestMapViewProps)
     [bundle, colours, getStationName, nearest],
   );
 
-  const list = (
-    <NearestList
-      nearest={nearest}
-      isApproximate={isApproximate}
-      isStepFreeOnly={isStepFreeOnly}
-      onStepFreeOnlyChange={setIsStepFreeOnly}
-    />
-  );
+  const list = <NearestList nearest={nearest} {...listProps} />;
   if (!ProviderMap) return <ScrollArea contentContainerStyle={contentPadding}>{list}</ScrollArea>;
 
   return (

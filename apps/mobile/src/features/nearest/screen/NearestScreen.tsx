@@ -1,11 +1,12 @@
 import LocateFixedIcon from 'lucide-react-native/icons/locate-fixed';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMetroText } from '../../../components/metro/messages';
 import { EmptyState, LoadingState } from '../../../components/ui/EmptyState';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ScreenFrame, useContentPadding } from '../../../components/ui/ScreenFrame';
 import { useSectionText } from '../../../i18n/section-messages';
+import { usePreference } from '../../../stores/hooks';
 import { useRiderPosition } from '../hooks/use-rider-position';
 import { useNearestText } from '../messages';
 import { NearestMapView } from './NearestMapView';
@@ -18,10 +19,19 @@ export function NearestScreen(): ReactElement {
   const contentPadding = useContentPadding();
   const { state, locate } = useRiderPosition();
 
+  const [isStepFreeOnly, setIsStepFreeOnly] = useState(usePreference('stepFree'));
+
   function renderContent(): ReactElement {
     switch (state.status) {
       case 'located':
-        return <NearestMapView position={state.position} isApproximate={state.isApproximate} />;
+        return (
+          <NearestMapView
+            position={state.position}
+            isApproximate={state.isApproximate}
+            isStepFreeOnly={isStepFreeOnly}
+            onStepFreeOnlyChange={setIsStepFreeOnly}
+          />
+        );
       case 'locating':
         return <LoadingState label={tMetro('locating')} />;
       case 'asking':

@@ -1,3 +1,4 @@
+import LocateFixedIcon from 'lucide-react-native/icons/locate-fixed';
 import MapPinOffIcon from 'lucide-react-native/icons/map-pin-off';
 import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
@@ -12,11 +13,13 @@ import { ItemList } from '../../../components/ui/ItemList';
 import { SearchField } from '../../../components/ui/SearchField';
 import { useCommonText } from '../../../i18n/common-messages';
 import { openStation } from '../../../navigation/navigation';
+import { didSucceed } from '../../../services/did-succeed';
+import { useServices } from '../../../services/services';
 import { OpenSettingsButton } from '../components/OpenSettingsButton';
 import { useNearestText } from '../messages';
 
 interface NoPositionViewProps {
-  reason: 'denied' | 'servicesOff' | 'noFix';
+  reason: 'denied' | 'blocked' | 'servicesOff' | 'noFix';
   onRetry: () => unknown;
 }
 
@@ -25,6 +28,8 @@ export function NoPositionView({ reason, onRetry }: NoPositionViewProps): ReactE
   const tCommon = useCommonText();
   const tMetro = useMetroText();
   const { query, setQuery, matches } = useStationSearch();
+  const { location } = useServices();
+  const messageKey = reason === 'blocked' ? 'denied' : reason;
   return (
     <ItemList
       items={matches ?? []}
@@ -50,10 +55,17 @@ export function NoPositionView({ reason, onRetry }: NoPositionViewProps): ReactE
             isAnnounced
             tone="warning"
             icon={MapPinOffIcon}
-            title={t(reason)}
-            body={t(`${reason}Hint`)}
+            title={t(messageKey)}
+            body={t(`${messageKey}Hint`)}
           >
-            {reason === 'denied' ? (
+            {reason === 'denied' && (
+              <Button
+                icon={LocateFixedIcon}
+                label={t('allow')}
+                onPress={() => didSucceed(location.requestPermission()).then(onRetry)}
+              />
+            )}
+            {messageKey === 'denied' ? (
               <OpenSettingsButton />
             ) : (
               <Button icon={RefreshCwIcon} label={tCommon('retry')} onPress={onRetry} />

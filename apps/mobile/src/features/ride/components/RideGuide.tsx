@@ -24,9 +24,8 @@ export function RideGuide(): ReactElement | null {
 
 function ActiveRide({ ride, stops }: CurrentRide): ReactElement | null {
   const { feedback } = useServices();
-  const { overlays } = useStores();
+  const { overlays, records } = useStores();
   const isOpen = useStore(overlays, (state) => state.isRideGuideOpen);
-  const { removeAll } = useRecords('rides');
   const saveRide = useSaveRide();
   const progress = useRideProgress({ ride, stops });
   const instruction = useRideInstruction(stops, progress);
@@ -45,6 +44,12 @@ function ActiveRide({ ride, stops }: CurrentRide): ReactElement | null {
     return () => void feedback.setKeepAwake(false);
   }, [feedback, hasArrived]);
 
+  function endRide(): void {
+    // In memory first, so that the ride ends even if storage fails.
+    records.rides.setState({ items: [] });
+    void records.rides.getState().removeAll();
+  }
+
   if (!isOpen) return null;
   return (
     <RideSheet
@@ -52,7 +57,7 @@ function ActiveRide({ ride, stops }: CurrentRide): ReactElement | null {
       progress={progress}
       instruction={instruction}
       onCorrect={(stopIndex) => saveRide(ride.legs, stopIndex)}
-      onEnd={removeAll}
+      onEnd={endRide}
       onClose={() => overlays.setState({ isRideGuideOpen: false })}
     />
   );

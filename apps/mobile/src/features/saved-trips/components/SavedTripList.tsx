@@ -1,5 +1,6 @@
+import { router } from 'expo-router';
 import BookmarkIcon from 'lucide-react-native/icons/bookmark';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { RowGroup } from '../../../components/ui/Card';
 import { Chip } from '../../../components/ui/Chip';
 import { ListRow } from '../../../components/ui/ListRow';
@@ -7,47 +8,35 @@ import { Section } from '../../../components/ui/Section';
 import { useRecords } from '../../../stores/hooks';
 import { useSavedTripText } from '../messages';
 import { RenameButton } from './RenameButton';
-import { ReorderList } from './ReorderList';
 import { SavedTripRow } from './SavedTripRow';
 
 /** The saved trips with renaming, reordering and deleting. */
 export const SavedTripList = memo(function SavedTripList(): ReactElement {
   const t = useSavedTripText();
   const trips = useRecords('trips').items;
-  const [isReorderRequested, setIsReorderRequested] = useState(false);
-  const canReorder = trips.length > 1;
-  const isReordering = canReorder && isReorderRequested;
 
   return (
     <Section
       title={t('title')}
       action={
-        canReorder && (
-          <Chip
-            label={t(isReordering ? 'done' : 'reorder')}
-            isSelected={isReordering}
-            onPress={() => setIsReorderRequested(!isReordering)}
-          />
+        trips.length > 1 && (
+          <Chip label={t('reorder')} onPress={() => router.push('/reorder-trips')} />
         )
       }
     >
-      {isReordering ? (
-        <ReorderList />
-      ) : (
-        <RowGroup>
-          {trips.length === 0 && (
-            <ListRow
-              icon={BookmarkIcon}
-              tone="neutral"
-              title={t('empty')}
-              subtitle={t('emptyHint')}
-            />
-          )}
-          {trips.map((trip) => (
-            <SavedTripRow key={trip.id} trip={trip} renameButton={<RenameButton trip={trip} />} />
-          ))}
-        </RowGroup>
-      )}
+      <RowGroup>
+        {trips.length === 0 && (
+          <ListRow
+            icon={BookmarkIcon}
+            tone="neutral"
+            title={t('empty')}
+            subtitle={t('emptyHint')}
+          />
+        )}
+        {trips.map((trip) => (
+          <SavedTripRow key={trip.id} trip={trip} renameButton={<RenameButton trip={trip} />} />
+        ))}
+      </RowGroup>
     </Section>
   );
 });

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { RiderCategoryRow } from '../../../components/metro/RiderCategoryRow';
 import { StepFreeRow } from '../../../components/metro/StepFreeRow';
 import { RowGroup } from '../../../components/ui/Card';
+import { Deferred } from '../../../components/ui/Deferred';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Screen } from '../../../components/ui/Screen';
 import { Section } from '../../../components/ui/Section';
@@ -29,30 +30,32 @@ export function SettingsScreen(): ReactElement {
           <StepFreeRow />
         </RowGroup>
       </Section>
-      <ContentSettings />
-      <Section title={t('about')}>
-        <RowGroup>
-          <ListRow
-            icon={LockIcon}
-            title={t('privacy')}
-            subtitle={t('privacyHint')}
-            onPress={() => router.push('/privacy')}
-          />
-          <ListRow
-            icon={ScrollTextIcon}
-            title={t('errorLog')}
-            subtitle={t('errorLogHint')}
-            onPress={() => router.push('/error-log')}
-          />
-          <ListRow
-            icon={HeartIcon}
-            title={t('credits')}
-            subtitle={t('appVersion', { version: system.appVersion })}
-            onPress={() => router.push('/credits')}
-          />
-          <DeleteDataRow />
-        </RowGroup>
-      </Section>
+      <Deferred>
+        <ContentSettings />
+        <Section title={t('about')}>
+          <RowGroup>
+            <ListRow
+              icon={LockIcon}
+              title={t('privacy')}
+              subtitle={t('privacyHint')}
+              onPress={() => router.push('/privacy')}
+            />
+            <ListRow
+              icon={ScrollTextIcon}
+              title={t('errorLog')}
+              subtitle={t('errorLogHint')}
+              onPress={() => router.push('/error-log')}
+            />
+            <ListRow
+              icon={HeartIcon}
+              title={t('credits')}
+              subtitle={t('appVersion', { version: system.appVersion })}
+              onPress={() => router.push('/credits')}
+            />
+            <DeleteDataRow />
+          </RowGroup>
+        </Section>
+      </Deferred>
     </Screen>
   );
 }

@@ -29,7 +29,7 @@ export function StationSummary({ station }: { station: Station }): ReactElement 
       {otherName !== undefined && <AppText variant="title">{otherName}</AppText>}
       <Row wraps gap="lg">
         {station.lineIds.map((lineId) => (
-          <Row key={lineId}>
+          <Row key={lineId} accessible>
             <LineBadge lineId={lineId} />
             <AppText aria-hidden variant="label">
               {getLineName(lineId)}

@@ -2,6 +2,7 @@ import { isStationAffected } from '@raseef/shared';
 import type { ReactElement } from 'react';
 import { NoticeCard } from '../../../components/metro/NoticeCard';
 import { useNetwork } from '../../../components/metro/use-network';
+import { Deferred } from '../../../components/ui/Deferred';
 import { NotFoundScreen } from '../../../components/ui/NotFoundScreen';
 import { Screen } from '../../../components/ui/Screen';
 import { useRouteParam } from '../../../navigation/navigation';
@@ -30,8 +31,10 @@ export function StationScreen(): ReactElement {
         ))}
       <StationSummary station={station} />
       <StationTrains station={station} />
-      <StationAccessibility station={station} />
-      <StationSurroundings station={station} />
+      <Deferred>
+        <StationAccessibility station={station} />
+        <StationSurroundings station={station} />
+      </Deferred>
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ import { useAnnouncement } from '../../../components/ui/use-announcement';
 import { useCommonText } from '../../../i18n/common-messages';
 import { isolateText } from '../../../i18n/direction';
 import { useFormatters } from '../../../i18n/format';
+import { useServices } from '../../../services/services';
 import { FREE_SPACE_MARGIN_BYTES } from '../../../stores/downloads-store';
 import { useStores } from '../../../stores/hooks';
 import type { DownloadedFile } from '../../../stores/records';
@@ -38,6 +39,7 @@ export function TenderFileCard({ tender, file, download }: TenderFileCardProps):
   const tCommon = useCommonText();
   const { localize, formatFileSize } = useFormatters();
   const { downloads } = useStores();
+  const { system } = useServices();
   const navigation = useNavigation();
   const showToast = useToast();
   const runFileAction = useFileAction();
@@ -56,8 +58,9 @@ export function TenderFileCard({ tender, file, download }: TenderFileCardProps):
     const completedDownload = await downloads.getState().startDownload(tender, file, name);
     if (!completedDownload) return;
     showToast(`${t('downloaded')}: ${isolateText(name)}`);
-    // A viewer must not interrupt a rider who has moved on to another screen.
-    if (navigation.isFocused()) await runFileAction('openFile', completedDownload);
+    // A viewer must not interrupt a rider who has moved on to another screen or app.
+    if (navigation.isFocused() && system.isForeground())
+      await runFileAction('openFile', completedDownload);
   }
 
   const downloadLabel = t(mark === 'replaced' ? 'downloadNew' : 'download');

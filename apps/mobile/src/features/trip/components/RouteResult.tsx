@@ -10,6 +10,7 @@ import {
 import { useMemo, useState, type ReactElement } from 'react';
 import { ChannelList } from '../../../components/content/ChannelList';
 import { NoticeCard } from '../../../components/metro/NoticeCard';
+import { Deferred } from '../../../components/ui/Deferred';
 import { Column } from '../../../components/ui/Layout';
 import { useAnnouncement } from '../../../components/ui/use-announcement';
 import { useBundle } from '../../../stores/hooks';
@@ -76,11 +77,13 @@ export function RouteResult({ advice, request, onEndsChange }: RouteResultProps)
           onSelect={({ legs }) => setSelectedRoute(encodeRoute(legs))}
         />
       )}
-      <TripTimeline
-        legs={trip.legs}
-        closedStationIds={getServiceState(bundle, request.at).closedStationIds}
-      />
-      <TripActions trip={trip} originId={request.originId} destId={request.destId} />
+      <Deferred>
+        <TripTimeline
+          legs={trip.legs}
+          closedStationIds={getServiceState(bundle, request.at).closedStationIds}
+        />
+        <TripActions trip={trip} originId={request.originId} destId={request.destId} />
+      </Deferred>
     </Column>
   );
 }

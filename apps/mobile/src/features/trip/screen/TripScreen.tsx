@@ -1,6 +1,8 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { Deferred } from '../../../components/ui/Deferred';
 import { Screen } from '../../../components/ui/Screen';
+import { useChangeEffect } from '../../../components/ui/use-change-effect';
 import { useSectionText } from '../../../i18n/section-messages';
 import { ResumeRideRow } from '../../ride';
 import { SavedTripList } from '../../saved-trips';
@@ -16,7 +18,7 @@ export function TripScreen(): ReactElement {
   const tripKey = request && `${request.originId}/${request.destId}`;
 
   // A trip opened from the saved list at the bottom must come into view.
-  useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [tripKey]);
+  useChangeEffect(tripKey, () => scrollRef.current?.scrollTo({ y: 0, animated: false }));
 
   return (
     <Screen isTab title={tSection('trip')} scrollRef={scrollRef}>
@@ -25,7 +27,9 @@ export function TripScreen(): ReactElement {
         <TripOptions departureAt={form.departureAt} onDepartureChange={changeDeparture} />
       </PlannerCard>
       {request && <TripResult key={tripKey} request={request} onEndsChange={changeEnds} />}
-      <SavedTripList />
+      <Deferred>
+        <SavedTripList />
+      </Deferred>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { getItemAt } from '@raseef/shared';
 import ArrowDownIcon from 'lucide-react-native/icons/arrow-down';
 import ArrowUpIcon from 'lucide-react-native/icons/arrow-up';
+import BookmarkIcon from 'lucide-react-native/icons/bookmark';
 import GripVerticalIcon from 'lucide-react-native/icons/grip-vertical';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,9 +9,11 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Card } from '../../../components/ui/Card';
+import { EmptyState } from '../../../components/ui/EmptyState';
 import { Icon } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ListRow } from '../../../components/ui/ListRow';
+import { Screen } from '../../../components/ui/Screen';
 import { useSaveReporter } from '../../../components/ui/Toast';
 import { useServices } from '../../../services/services';
 import { useRecords } from '../../../stores/hooks';
@@ -21,7 +24,7 @@ import { moveTrip } from '../model/saved-trips';
 
 const ROW_GAP = spacing.sm;
 
-export function ReorderList(): ReactElement {
+export function ReorderTripsScreen(): ReactElement {
   const t = useSavedTripText();
   const { feedback } = useServices();
   const { items: trips, save } = useRecords('trips');
@@ -38,16 +41,24 @@ export function ReorderList(): ReactElement {
   }
 
   return (
-    <GestureHandlerRootView style={styles.list}>
-      {trips.map((trip, index) => (
-        <ReorderRow
-          key={trip.id}
-          name={getTripName(trip)}
-          isFirst={index === 0}
-          isLast={index === trips.length - 1}
-          onMove={(offset) => moveBy(index, offset)}
-        />
-      ))}
+    // Around the scroll view, which on Android would otherwise take over a drag.
+    <GestureHandlerRootView>
+      <Screen title={t('reorderTitle')}>
+        {trips.length === 0 && (
+          <EmptyState icon={BookmarkIcon} title={t('empty')} body={t('emptyHint')} />
+        )}
+        <View style={styles.list}>
+          {trips.map((trip, index) => (
+            <ReorderRow
+              key={trip.id}
+              name={getTripName(trip)}
+              isFirst={index === 0}
+              isLast={index === trips.length - 1}
+              onMove={(offset) => moveBy(index, offset)}
+            />
+          ))}
+        </View>
+      </Screen>
     </GestureHandlerRootView>
   );
 }
@@ -70,9 +81,9 @@ function ReorderRow({ name, isFirst, isLast, onMove }: ReorderRowProps): ReactEl
   const drag = Gesture.Pan()
     .minDistance(0)
     .onUpdate(({ translationY }) => dragOffset.set(translationY))
-    .onEnd(({ translationY }) =>
-      scheduleOnRN(onMove, Math.round(translationY / (rowHeight + ROW_GAP))),
-    )
+    .onEnd(({ translationY }, isCompleted) => {
+      if (isCompleted) scheduleOnRN(onMove, Math.round(translationY / (rowHeight + ROW_GAP)));
+    })
     .onFinalize(() => dragOffset.set(0));
 
   return (

@@ -1,0 +1,1 @@
+export { ReorderTripsScreen as default } from '../src/features/saved-trips';
