@@ -74,6 +74,12 @@ describe('an uploaded file', () => {
     });
   });
 
+  it('is refused when it is a scan, which resizing would make illegible', async () => {
+    const { editor } = await startEmptyServer();
+    const { body } = await editor.post('media?role=file', await createPhoto());
+    expect(formatFindings(body.details)).toEqual([expect.stringContaining('Save it as PDF')]);
+  });
+
   it('answers a range beyond its end with 416', async () => {
     const { url, editor } = await startEmptyServer();
     const { body } = await editor.post('media?role=file', createPdf());

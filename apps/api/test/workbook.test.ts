@@ -96,6 +96,29 @@ describe('an uploaded workbook', () => {
     expect((await editor.getBundle()).ticketTiers[0].validFrom).toBe('2027-04-03T06:30');
   });
 
+  it('has its date cells read in the 1904 date system as LibreOffice declares it', async () => {
+    const { editor } = await startServer();
+    // The serial number of this date is that of 25 March 2027 in the 1904 system.
+    const date = new Date('2023-03-24');
+    const entries = unzipSync(await editWorkbook(editor, ({ Fares }) => (Fares[1][4] = date)));
+    const xml = strFromU8(entries['xl/workbook.xml']).replace(
+      '<workbookPr',
+      '<workbookPr date1904="true"',
+    );
+    await publishFile(editor, zipSync({ ...entries, 'xl/workbook.xml': strToU8(xml) }));
+    expect((await editor.getBundle()).ticketTiers[0].validFrom).toBe('2027-03-25');
+  });
+
+  it('warns that its unedited table does not undo a later upload', async () => {
+    const { editor } = await startServer();
+    const original = (await editor.request('tables')).body;
+    await publishFile(editor, await editWorkbook(editor, ({ Fares }) => (Fares[1][2] = 100)));
+    const { body } = await editor.post('tables', original);
+    expect(formatFindings(body.preview.warnings)).toEqual([
+      expect.stringContaining('Fares has changed since'),
+    ]);
+  });
+
   it('has every problem listed at once, by sheet, row, column and value', async () => {
     const { editor } = await startServer();
     const workbook = await editWorkbook(editor, ({ Fares, Offices }) => {

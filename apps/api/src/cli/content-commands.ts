@@ -1,7 +1,7 @@
 import { statSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { LANGUAGES, type Bundle, type Language } from '@raseef/shared';
+import { bundleFields, LANGUAGES, type Bundle, type Language } from '@raseef/shared';
 import { assertWithinLimit, createPreview, validateContent } from '@raseef/shared/publishing';
 import { Option, type Command } from 'commander';
 import { MediaStore } from '../modules/media/media-store';
@@ -28,11 +28,13 @@ import {
 } from './services';
 import { findUnknownFields } from './unknown-fields';
 
+const TABLES_FILE_NAME = /\.(?:xls\w?|ods|[ct]sv|txt)$/i;
+
 function getSourceKind(sourcePath: string): 'directory' | 'tables' | 'json' {
   const stats = statSync(sourcePath, { throwIfNoEntry: false });
   if (!stats) throw new Error(`${sourcePath} does not exist.`);
   if (stats.isDirectory()) return 'directory';
-  return /\.(?:xls\w?|ods|[ct]sv|txt)$/i.test(sourcePath) ? 'tables' : 'json';
+  return TABLES_FILE_NAME.test(sourcePath) ? 'tables' : 'json';
 }
 
 async function loadBundle(
@@ -43,9 +45,8 @@ async function loadBundle(
   const written = await (isDirectory ? readContentDirectory : readJsonObject)(sourcePath);
   const mediaRoot = isDirectory ? sourcePath : path.dirname(sourcePath);
   const { content, problems } = await importLocalMedia(written, mediaRoot, importFile);
-  const bundle = validateContent(content, problems);
-  printWarnings(findUnknownFields(content, bundle));
-  return { bundle, baseVersion: findExportedVersion(written) };
+  printWarnings(findUnknownFields(written, bundleFields));
+  return { bundle: validateContent(content, problems), baseVersion: findExportedVersion(written) };
 }
 
 function publishSource(userPath: string, options: PublishOptions): Promise<void> {
@@ -81,7 +82,9 @@ async function checkSource(userPath: string): Promise<void> {
 function exportRelease(userPath: string, { language }: { language: Language }): Promise<void> {
   const targetPath = resolveUserPath(userPath);
   const extension = path.extname(targetPath).toLowerCase();
-  if (extension === '.csv') throw new Error('Export an .xlsx workbook, and save a sheet as CSV.');
+  if (extension !== '.xlsx' && TABLES_FILE_NAME.test(targetPath)) {
+    throw new Error(`Tables are exported as .xlsx, not as ${extension}.`);
+  }
   return useServices(async (services) => {
     const bundle = await services.get(ReleaseStore).getLatestBundle();
     if (extension === '.json') {

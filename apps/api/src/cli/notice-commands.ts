@@ -1,17 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { NOTICE_KINDS, type NoticeKind } from '@raseef/shared';
-import {
-  endNotice,
-  parseDateTime,
-  suggestNoticeTitle,
-  type JsonRecord,
-} from '@raseef/shared/publishing';
+import { NOTICE_KINDS, type Notice, type NoticeKind } from '@raseef/shared';
+import { draftNotice, editNotice, endNotice, parseDateTime } from '@raseef/shared/publishing';
 import { Argument, InvalidArgumentError, type Command } from 'commander';
 import { getRecord, submitRecordEdit } from './record-commands';
 import { addPublishingCommand, type PublishOptions } from './services';
 
 /** The options besides those of publishing are named after the fields of a notice. */
-type NoticeOptions = PublishOptions & JsonRecord & { lineId?: string };
+type NoticeOptions = PublishOptions & Partial<Notice>;
 
 function parseTimeOption(text: string): string {
   const result = parseDateTime(text);
@@ -34,16 +29,12 @@ function postNotice(kind: NoticeKind, stationIds: string[], options: NoticeOptio
   const { as, dryRun, ...fields } = options;
   return submitRecordEdit(options, (bundle) => {
     const id = `notice-${randomUUID().slice(0, 8)}`;
-    const suggestion = suggestNoticeTitle({ kind, stationIds, lineId: options.lineId }, bundle);
-    const defaults = {
-      title: suggestion?.en ?? fields.titleAr,
-      titleAr: suggestion?.ar,
-      startsAt: new Date().toISOString(),
-    };
+    const startsAt = new Date().toISOString();
+    const notice = draftNotice({ id, kind, stationIds, startsAt, ...fields }, bundle);
     return {
       collection: 'notices',
       key: id,
-      record: { id, kind, stationIds, ...defaults, ...fields },
+      record: { ...notice, title: notice.title ?? notice.titleAr },
     };
   });
 }
@@ -54,13 +45,14 @@ export function addNoticeCommands(program: Command): void {
     .addArgument(new Argument('<kind>').choices(NOTICE_KINDS))
     .argument('[stationIds...]')
     .action(postNotice);
-  addFieldOptions(addPublishingCommand(notice, 'edit <id>', 'correct or extend a notice')).action(
-    (key: string, { as, dryRun, ...fields }: NoticeOptions) =>
+  addFieldOptions(addPublishingCommand(notice, 'edit <id>', 'correct or extend a notice'))
+    .option('--station-ids <ids...>')
+    .action((key: string, { as, dryRun, ...fields }: NoticeOptions) =>
       submitRecordEdit({ as, dryRun }, (bundle) => {
-        const record = { ...getRecord(bundle, 'notices', key), ...fields };
+        const record = editNotice(getRecord(bundle, 'notices', key), fields, bundle);
         return { collection: 'notices', key, record };
       }),
-  );
+    );
   addPublishingCommand(notice, 'end <id>', 'end a notice now').action(
     (key: string, options: PublishOptions) =>
       submitRecordEdit(options, (bundle) => {

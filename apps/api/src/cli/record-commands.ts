@@ -1,6 +1,7 @@
 import path from 'node:path';
 import {
   COLLECTION_NAMES,
+  collectionFields,
   getRecordKey,
   type Bundle,
   type CollectionName,
@@ -17,6 +18,7 @@ import { MediaStore } from '../modules/media/media-store';
 import { ReleaseStore } from '../modules/releases/release-store';
 import { findExportedVersion, readJsonObject, resolveUserPath } from './json-files';
 import { importLocalMedia } from './local-media';
+import { printWarnings } from './output';
 import {
   addPublishingCommand,
   submitChange,
@@ -24,6 +26,7 @@ import {
   type PublishOptions,
   type Services,
 } from './services';
+import { findUnknownFields } from './unknown-fields';
 
 type RecordEdit = Pick<RecordChange, 'collection' | 'key' | 'record'> & { baseVersion?: number };
 
@@ -70,7 +73,8 @@ async function putRecord(
   options: PublishOptions,
 ): Promise<void> {
   const filePath = resolveUserPath(userPath);
-  const written = await readJsonObject(filePath);
+  const { bundleVersion, ...written } = await readJsonObject(filePath);
+  printWarnings(findUnknownFields(written, collectionFields[collection]));
   await submitRecordEdit(options, async (_bundle, services) => {
     const { content, problems } = await importLocalMedia(
       { [collection]: [written] },
@@ -80,7 +84,7 @@ async function putRecord(
     if (problems.length > 0) throw new PublishingError('invalidContent', problems);
     const [record = null] = content[collection] as JsonRecord[];
     const key = getRecordKey(written as CollectionRecord);
-    return { collection, key, record, baseVersion: findExportedVersion(written) };
+    return { collection, key, record, baseVersion: findExportedVersion({ bundleVersion }) };
   });
 }
 

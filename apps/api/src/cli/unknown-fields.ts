@@ -1,3 +1,4 @@
+import { isPlainRecord, type Field, type RecordFields } from '@raseef/shared';
 import type { Finding, JsonRecord } from '@raseef/shared/publishing';
 
 const UNKNOWN_FIELD_TEXT = {
@@ -5,15 +6,27 @@ const UNKNOWN_FIELD_TEXT = {
   ar: 'هذا الحقل ليس من المحتوى، ولن يُنشر. راجع كتابته.',
 };
 
-/** Finds the fields of `written` that validation dropped from `validated`. */
-export function findUnknownFields(written: unknown, validated: unknown, path = ''): Finding[] {
-  if (typeof written !== 'object' || written === null) return [];
-  return Object.entries(written).flatMap(([key, value]) => {
-    const keyPath = Array.isArray(written) ? `${path}[${key}]` : `${path}${path && '.'}${key}`;
-    const validatedValue = (validated as JsonRecord)[key];
-    const isDropped = value !== undefined && validatedValue === undefined;
-    return isDropped
-      ? [{ path: keyPath, text: UNKNOWN_FIELD_TEXT }]
-      : findUnknownFields(value, validatedValue, keyPath);
+function findNestedUnknownFields(value: unknown, field: Field, path: string): Finding[] {
+  if (field.type === 'list' && Array.isArray(value)) {
+    return value.flatMap((item, index) =>
+      findNestedUnknownFields(item, field.item, `${path}[${index}]`),
+    );
+  }
+  return field.type === 'record' && isPlainRecord(value)
+    ? findUnknownFields(value, field.fields, `${path}.`)
+    : [];
+}
+
+/** Finds the entries of `record`, at any depth, that `fields` does not declare. */
+export function findUnknownFields(
+  record: JsonRecord,
+  fields: RecordFields,
+  pathPrefix = '',
+): Finding[] {
+  return Object.entries(record).flatMap(([name, value]) => {
+    const [field, path] = [fields[name], pathPrefix + name];
+    return field
+      ? findNestedUnknownFields(value, field, path)
+      : [{ path, text: UNKNOWN_FIELD_TEXT }];
   });
 }

@@ -8,8 +8,8 @@ export const MEDIA_TEXTS = {
     ar: 'هذه ليست صورة بصيغة JPEG أو PNG أو WebP أو GIF أو AVIF أو TIFF. احفظها بصيغة JPEG ثم أعد المحاولة.',
   },
   notADocument: {
-    en: 'This is not a PDF, DOCX, XLSX, PPTX, ZIP, video or picture. Save it as PDF and try again.',
-    ar: 'هذا ليس ملف PDF أو DOCX أو XLSX أو PPTX أو ZIP أو فيديو أو صورة. احفظه بصيغة PDF ثم أعد المحاولة.',
+    en: 'This is not a PDF, DOCX, XLSX, PPTX, ZIP or video file. Save it as PDF and try again.',
+    ar: 'هذا ليس ملف PDF أو DOCX أو XLSX أو PPTX أو ZIP أو فيديو. احفظه بصيغة PDF ثم أعد المحاولة.',
   },
   undecodableImage: {
     en: `The picture is damaged, or has more than ${MAX_IMAGE_MEGAPIXELS} megapixels.`,

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { Inject, Injectable, NotFoundException, type OnModuleInit } from '@nestjs/common';
 import type { MediaRole, StoredMedia } from '@raseef/shared/publishing';
 import { APP_CONFIG, type AppConfig } from '../../common/config/app-config';
-import { findMediaName, getMediaUrl, isImageName } from './media-names';
+import { findMediaName, getMediaUrl } from './media-names';
 import { MediaStore } from './media-store';
 
 /** Keeps a disposable copy of stored media on the local disk, and receives uploads there. */
@@ -31,7 +31,7 @@ export class MediaService implements OnModuleInit {
       const media = await this.store.storeFile(temporaryPath, role);
       const name = path.posix.basename(media.url);
       // A document is stored unchanged, so the upload is its cached copy.
-      if (!isImageName(name)) await rename(temporaryPath, this.getCachedPath(name));
+      if (role === 'file') await rename(temporaryPath, this.getCachedPath(name));
       return media;
     });
   }

@@ -62,11 +62,10 @@ export async function prepareMedia(filePath: string, role: MediaRole): Promise<P
   const { size: sizeBytes } = await stat(filePath);
   assertWithinLimit(role, sizeBytes);
   const extension = (await fileTypeFromFile(filePath))?.ext ?? '';
-  if (SOURCE_IMAGE_EXTENSIONS.includes(extension)) {
-    assertWithinLimit('image', sizeBytes);
-    return prepareImage(filePath);
+  if (role === 'image') {
+    if (SOURCE_IMAGE_EXTENSIONS.includes(extension)) return prepareImage(filePath);
+    throw createUnreadableFileError(MEDIA_TEXTS.notAnImage);
   }
-  if (role === 'image') throw createUnreadableFileError(MEDIA_TEXTS.notAnImage);
   if (!DOCUMENT_EXTENSIONS.includes(extension)) {
     throw createUnreadableFileError(MEDIA_TEXTS.notADocument);
   }

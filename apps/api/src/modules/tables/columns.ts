@@ -2,6 +2,7 @@ import { collectionFields, LANGUAGES, type Field, type RecordFields } from '@ras
 import {
   getFieldLabel,
   normalizeName,
+  removeInvisibleMarks,
   type JsonRecord,
   type TableName,
 } from '@raseef/shared/publishing';
@@ -11,7 +12,8 @@ export type Cell = string | number | boolean | Date | null;
 export interface Sheet {
   name: string;
   rows: Cell[][];
-  mayUseDecimalComma?: boolean;
+  /** Set for a CSV file. */
+  delimiter?: string;
 }
 
 /** A field of a record, or of a record nested in it, such as a station's `map.x`. */
@@ -45,6 +47,8 @@ export function findColumn(columns: Column[], header: Cell): Column | undefined 
 /** The columns that `header` may be a misspelling of: those that begin or end as it does. */
 export function findSimilarColumns(columns: Column[], header: string): Column[] {
   const name = normalizeName(header);
+  // A header such as "#", "No." or "م" numbers the rows.
+  if (name.length < 3) return [];
   return columns.filter(({ headers }) =>
     headers.some((known) => known.startsWith(name.slice(0, 3)) || known.endsWith(name.slice(-3))),
   );
@@ -66,5 +70,5 @@ export function setColumnValue(record: JsonRecord, column: Column, value: unknow
 }
 
 export function isBlankCell(cell: Cell | undefined): boolean {
-  return String(cell ?? '').trim() === '';
+  return removeInvisibleMarks(String(cell ?? '')).trim() === '';
 }

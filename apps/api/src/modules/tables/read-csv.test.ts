@@ -38,6 +38,8 @@ describe('a CSV file', () => {
     ['tabs', `${HEADER}\nf1,Smoking,التدخين,7.5`.replaceAll(',', '\t')],
     ['Arabic-Indic digits and a currency', `${HEADER}\nf1,Smoking,التدخين,\u200F٧٫٥٠ ج.م.`],
     ['a total row', `${HEADER}\nf1,Smoking,التدخين,7.5\nالإجمالي,,,7.5`],
+    ['a column of row numbers', `م,${HEADER}\n1,f1,Smoking,التدخين,7.5`],
+    ['a row of direction marks', `${HEADER}\nf1,Smoking,التدخين,7.5\n\u200F,,\u200F,`],
     ['a column of remarks', `${HEADER},Remarks\nf1,Smoking,التدخين,7.5,Checked`],
   ])('with %s gives the same record', (_, content) => {
     const { tables, problems } = readFile(content);
@@ -53,6 +55,11 @@ describe('a CSV file', () => {
     ['Arabic saved as question marks', `${HEADER}\nf1,Smoking,???????,50`, 'letters were lost'],
     ['an unclear separator', `${HEADER}\nf1,Smoking,,1.500`, 'could mean 1500 or 1.5'],
     ['an unquoted thousands separator', `${HEADER}\nf1,Smoking,,1,500`, 'no column header'],
+    [
+      'an amount that spills into a note',
+      `${HEADER},note\nf1,Smoking,,1,500,`,
+      'split this amount',
+    ],
     ['an unclosed quote', `${HEADER}\nf1,"Smoking,,50\nf2,Litter,,50`, 'row 2 is never closed'],
     ['a misspelt header', `${HEADER},notte\nf1,Smoking,,50,Twice`, 'not recognised'],
     ['a repeated column', `${HEADER},amount\nf1,Smoking,,50,60`, 'appears twice'],
@@ -69,6 +76,11 @@ describe('a CSV file', () => {
   it.each(['Sadat', 'SADAT', 'السادات'])('may name a station as %s', (name) => {
     const { tables } = readFile(`id,company,activity,station\nt1,Kiosk,Snacks,${name}`);
     expect(tables.tenants[0].stationId).toBe('sadat');
+  });
+
+  it('may name a line by its number', () => {
+    const { tables } = readFile('fromId,toId,line,minutes\nhelwan,ain-helwan,١,2');
+    expect(tables.segments[0].lineId).toBe('line-1');
   });
 
   it('may name a rider category in another letter case', () => {

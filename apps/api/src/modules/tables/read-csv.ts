@@ -29,7 +29,7 @@ export function readCsv(bytes: Buffer, name: string): Sheet {
 
   try {
     const rows = parseRows(text, { delimiter, to: MAX_ROW_COUNT + 1 });
-    if (rows.length <= MAX_ROW_COUNT) return { name, rows, mayUseDecimalComma: delimiter !== ',' };
+    if (rows.length <= MAX_ROW_COUNT) return { name, rows, delimiter };
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw createUnreadableFileError(describeBrokenQuotes(Number(error.records) + 1));

@@ -59,14 +59,19 @@ function exposeFormulaErrors(xml: string): string {
     .replace(ERROR_CELL_TYPE, '$1"str"');
 }
 
+/** The reader recognizes the 1904 date system only as "1", and LibreOffice writes "true". */
+function normalizeDateSystem(xml: string): string {
+  return xml.replace('date1904="true"', 'date1904="1"');
+}
+
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   try {
     const entries = unpackArchive(bytes);
     for (const [name, content] of entries) {
-      if (!content.includes('sheetData')) continue;
+      if (!content.includes('sheetData') && !content.includes('date1904')) continue;
       const xml = content.toString();
       assertBoundedSheet(xml);
-      entries.set(name, Buffer.from(exposeFormulaErrors(xml)));
+      entries.set(name, Buffer.from(normalizeDateSystem(exposeFormulaErrors(xml))));
     }
     const checkedArchive = zipSync(Object.fromEntries(entries), { level: 0 });
     const sheets = await readXlsxFile(Buffer.from(checkedArchive));

@@ -14,9 +14,9 @@ type Resolver = (value: unknown) => unknown;
 /** Resolves a value, or each item of a list, to the id of the only record that it can mean. */
 function createResolver(records: JsonRecord[]): Resolver {
   const idsByName = new Map<string, Set<unknown>>();
-  for (const { id, name, nameAr } of records) {
-    for (const text of [id, name, nameAr].filter((value) => typeof value === 'string')) {
-      const key = normalizeName(text);
+  for (const { id, name, nameAr, number } of records) {
+    for (const label of [id, name, nameAr, number].filter((value) => value !== undefined)) {
+      const key = normalizeName(String(label));
       idsByName.set(key, (idsByName.get(key) ?? new Set()).add(id));
     }
   }

@@ -1,4 +1,4 @@
-import { getRecordKey, type Bundle, type CollectionRecord } from '@raseef/shared';
+import { getRecordKey, normalizeDigits, type Bundle, type CollectionRecord } from '@raseef/shared';
 import {
   appendFoundValue,
   describeExpectedValue,
@@ -26,6 +26,7 @@ import type { TableHeader } from './table-header';
 import { describeMissingColumns, describeUnknownColumn, TABLE_TEXTS } from './table-texts';
 
 const TOTAL_ROW_ID = /^(?:(?:grand|sub)?totals?|sum|(?:ال)?(?:اجمالي|مجموع))$/;
+const SPLIT_AMOUNT = /^\d{1,3},\d{2,3}(?:\.\d+)?$/;
 
 /** Reads the records of one sheet, and remembers the cell that each value came from. */
 export class TableReader {
@@ -55,6 +56,7 @@ export class TableReader {
       }
       this.rowIndexes.push(rowIndex);
       this.checkStrayCells(row, rowIndex);
+      this.checkSplitAmount(row, rowIndex);
       return [this.readRecord(row, rowIndex, baseRecords.get(key))];
     });
   }
@@ -111,6 +113,19 @@ export class TableReader {
     this.problems.push({ location: this.locateCell(rowIndex, columnIndex), text });
   }
 
+  /** An unquoted 1,500 or 7,50 in a CSV file puts its last digits in the next column. */
+  private checkSplitAmount(row: Cell[], rowIndex: number): void {
+    const { columns } = this.header;
+    const columnIndex = columns.findIndex((column) => column?.field.type === 'money');
+    if (this.sheet.delimiter !== ',' || columnIndex < 0) return;
+    const nextType = columns[columnIndex + 1]?.field.type ?? 'text';
+    const precedesText = nextType === 'text' && this.getHeaderText(columnIndex + 1) !== '';
+    const joinedText = row.slice(columnIndex, columnIndex + 2).join();
+    if (!precedesText || !SPLIT_AMOUNT.test(normalizeDigits(joinedText))) return;
+    const text = appendFoundValue(TABLE_TEXTS.splitAmount, joinedText);
+    this.problems.push({ location: this.locateCell(rowIndex, columnIndex), text });
+  }
+
   private readKey(row: Cell[]): string {
     const record: JsonRecord = {};
     for (const [columnIndex, column] of this.header.columns.entries()) {
@@ -138,7 +153,8 @@ export class TableReader {
   private readValue(cell: Cell, column: Column, rowIndex: number, baseValue: unknown): unknown {
     const { field, fieldName, parentName } = column;
     const exportedCell = encodeCell(field, baseValue);
-    const result = decodeCell(field, cell, this.sheet.mayUseDecimalComma);
+    const mayUseDecimalComma = (this.sheet.delimiter ?? ',') !== ',';
+    const result = decodeCell(field, cell, mayUseDecimalComma);
     // An untouched cell keeps the exact stored value, such as the seconds and offset of a date.
     const isUntouched =
       cell === exportedCell || (result.ok && isSameJson(result, decodeCell(field, exportedCell)));

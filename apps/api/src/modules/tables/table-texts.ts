@@ -47,6 +47,10 @@ export const TABLE_TEXTS = {
     en: 'This value has no column header above it. The row’s cells may have shifted.',
     ar: 'لا يوجد عنوان عمود فوق هذه القيمة. ربما تحركت خلايا الصف عن مواضعها.',
   },
+  splitAmount: {
+    en: 'A comma has split this amount across two columns. Type it like 1500 or 7.50.',
+    ar: 'قسمت الفاصلة هذا المبلغ على عمودين. اكتبه مثل 1500 أو 7.50.',
+  },
   formulaError: {
     en: 'The formula in this cell has no valid result. Correct it, or enter the value itself.',
     ar: 'الصيغة في هذه الخلية بلا نتيجة صحيحة. صحّحها أو اكتب القيمة نفسها.',
@@ -91,6 +95,13 @@ export function describeRepeatedTable(tableName: TableName): LocalizedText {
   return {
     en: `Another sheet already holds ${PART_LABELS[tableName].en}. Keep only one of them.`,
     ar: `توجد ورقة أخرى لجدول «${PART_LABELS[tableName].ar}». احتفظ بواحدة فقط.`,
+  };
+}
+
+export function describeOutdatedTable(tableName: TableName): LocalizedText {
+  return {
+    en: `${PART_LABELS[tableName].en} has changed since this file was downloaded, and stays as it is now. To edit it, download the workbook again.`,
+    ar: `تغيّر جدول «${PART_LABELS[tableName].ar}» بعد تنزيل هذا الملف، وسيبقى كما هو الآن. لتعديله نزّل ملف الجداول من جديد.`,
   };
 }
 

@@ -1,9 +1,14 @@
 import { Injectable } from '@nestjs/common';
+import type { Bundle } from '@raseef/shared';
 import {
   applyTables,
+  isSameJson,
   PublishingError,
+  TABLE_NAMES,
   validateContent,
+  type Finding,
   type ReviewedChange,
+  type Tables,
   type TablesChange,
 } from '@raseef/shared/publishing';
 import { PublishingService } from '../publishing/publishing.service';
@@ -12,7 +17,7 @@ import type { Sheet } from './columns';
 import { readCsv } from './read-csv';
 import { readTables } from './read-tables';
 import { readWorkbook } from './read-workbook';
-import { TABLE_TEXTS } from './table-texts';
+import { describeOutdatedTable, TABLE_TEXTS } from './table-texts';
 import { findBaseVersion } from './workbook-version';
 
 /** ZIP for .xlsx, and the container of .xls files and of workbooks with a password. */
@@ -21,6 +26,13 @@ const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
 async function readSheets(bytes: Buffer, fileName: string): Promise<Sheet[]> {
   const isWorkbook = WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4));
   return isWorkbook ? readWorkbook(bytes) : [readCsv(bytes, fileName)];
+}
+
+/** An unedited table is not published, which an editor who is undoing an upload must learn. */
+function findOutdatedTables(tables: Tables, base: Bundle, latest: Bundle): Finding[] {
+  return TABLE_NAMES.filter(
+    (name) => isSameJson(tables[name], base[name]) && !isSameJson(base[name], latest[name]),
+  ).map((name) => ({ text: describeOutdatedTable(name) }));
 }
 
 @Injectable()
@@ -34,9 +46,11 @@ export class TablesService {
   async reviewFile(bytes: Buffer, fileName: string, publisher: string): Promise<ReviewedChange> {
     const sheets = await readSheets(bytes, fileName);
     const downloaded = await this.releases.findBundle(findBaseVersion(sheets, fileName));
-    const base = downloaded ?? (await this.releases.getLatestBundle());
+    const latest = await this.releases.getLatestBundle();
+    const base = downloaded ?? latest;
     const { tables, problems, warnings, locateProblem } = readTables(sheets, base);
     if (!downloaded) warnings.push({ text: TABLE_TEXTS.unknownBase });
+    warnings.push(...findOutdatedTables(tables, base, latest));
 
     const change: TablesChange = { kind: 'tables', baseVersion: base.bundleVersion, tables };
     try {

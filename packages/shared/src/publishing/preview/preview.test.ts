@@ -23,6 +23,23 @@ describe('a preview', () => {
     ]);
   });
 
+  it('quotes a long text from where it differs', () => {
+    const [previous, next] = ['Monday', 'Friday'].map((day) => ({
+      ...bundle,
+      ...editFirst('articles', { body: `${'Background. '.repeat(30)}It opens on ${day}.` }),
+    }));
+    expect(createPreview(previous, next, NOW).differences[0].text.en).toMatch(
+      /on Monday.*→.*on Friday/,
+    );
+  });
+
+  it('names the item that was added to a long list', () => {
+    const steps = [...bundle.guides[0].steps, 'Keep the receipt'];
+    expect(previewChanges(editFirst('guides', { steps })).differences[0].text.en).toContain(
+      'Steps (added "Keep the receipt")',
+    );
+  });
+
   it('reports rows that only changed their order', () => {
     const { counts } = previewChanges({ fines: [...bundle.fines].reverse() });
     expect(counts).toEqual({ added: 0, changed: 1, removed: 0 });
@@ -46,6 +63,14 @@ describe('the effect on trips', () => {
   it('includes a closure that has not begun', () => {
     const notices = [createNotice('stationClosed', ['helwan'], { startsAt: '2027-06-01' })];
     expect(previewChanges({ notices }).tripImpact.routeChangeCount).toBe(2 * 83);
+  });
+
+  it('includes an hour added to a closure whose end has no time of day', () => {
+    const [previous, next] = ['2027-06-01', '2027-06-02T01:00'].map((endsAt) => ({
+      ...bundle,
+      notices: [createNotice('stationClosed', ['helwan'], { id: 'closure', endsAt })],
+    }));
+    expect(createPreview(previous, next, NOW).tripImpact.routeChangeCount).toBe(2 * 83);
   });
 
   it('is absent when no trip can be affected', () => {
@@ -84,6 +109,25 @@ describe('warnings', () => {
       'a later fare table that covers fewer stops',
       { ticketTiers: [...bundle.ticketTiers, laterTier] },
       'no price',
+    ],
+    [
+      'current fares that were given a later date',
+      {
+        ticketTiers: bundle.ticketTiers.map((tier) =>
+          tier.category === laterTier.category ? { ...tier, validFrom: '2027-06-01' } : tier,
+        ),
+      },
+      'From now, these have no price: Up to 8 stops',
+    ],
+    [
+      'a later plan that replaces all the plans of its category',
+      {
+        subscriptionPlans: [
+          ...bundle.subscriptionPlans,
+          { ...bundle.subscriptionPlans[0], id: 'later', validFrom: '2027-06-01' },
+        ],
+      },
+      'From 1 June 2027, these have no price',
     ],
     ['a date decades away', editFirst('articles', { date: '2072-01-01' }), 'Check the year'],
     ['a removed station', { stations: bundle.stations.slice(1) }, 'saved trips'],

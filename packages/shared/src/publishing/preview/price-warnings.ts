@@ -1,11 +1,10 @@
-import { STANDARD_RIDER_CATEGORY, type Bundle, type TicketTier } from '../../bundle';
-import { getRiderCategoryIds, getTicketTiers } from '../../fares';
-import { parseStartInstant } from '../../time';
+import { STANDARD_RIDER_CATEGORY, type Bundle } from '../../bundle';
+import { getRiderCategoryIds } from '../../fares';
 import type { Difference } from '../changes/content-diff';
 import { getPartFields } from '../changes/parts';
 import type { JsonRecord } from '../contracts';
 import type { RecordWarning, WarningContext } from './record-warning';
-import { describePriceJump, describeUncoveredTrips, WARNING_TEXTS } from './warning-texts';
+import { describePriceJump, WARNING_TEXTS } from './warning-texts';
 
 const UNLIKELY_PRICE_RATIO = 5;
 
@@ -40,27 +39,10 @@ function checkCategory({ after }: Difference, previous: Bundle, next: Bundle): R
   return [{ fieldName: 'category', text: WARNING_TEXTS.unlistedCategory }];
 }
 
-/** A dated fare replaces its category's whole table, which is easy to forget. */
-function checkCoverage(
-  { part, after }: Difference,
-  previous: Bundle,
-  next: Bundle,
-): RecordWarning[] {
-  if (part !== 'ticketTiers' || typeof after?.validFrom !== 'string') return [];
-  const { category = STANDARD_RIDER_CATEGORY, maxStations } = after as TicketTier;
-  const at = parseStartInstant(after.validFrom);
-  const coversLongerTrips = (bundle: Bundle): boolean =>
-    getTicketTiers(bundle, category, at).some((tier) => tier.maxStations > maxStations);
-  const isCoverageLost = coversLongerTrips(previous) && !coversLongerTrips(next);
-  return isCoverageLost ? [{ text: describeUncoveredTrips(maxStations) }] : [];
-}
-
 export function checkPrices(
   difference: Difference,
   { previous, next }: WarningContext,
 ): RecordWarning[] {
   if (!previous) return [];
-  return [checkAmounts, checkCategory, checkCoverage].flatMap((check) =>
-    check(difference, previous, next),
-  );
+  return [checkAmounts, checkCategory].flatMap((check) => check(difference, previous, next));
 }

@@ -2,9 +2,9 @@ import type { Bundle } from '../../bundle';
 import { getItemAt } from '../../collections';
 import { findFareEGP, getRiderCategoryIds, getTicketTiers } from '../../fares';
 import { getPlanner } from '../../routing';
-import { parseStartInstant } from '../../time';
+import { parseEndInstant, parseStartInstant } from '../../time';
 import type { Difference } from '../changes/content-diff';
-import type { PartName, TripImpact } from '../contracts';
+import type { JsonRecord, PartName, TripImpact } from '../contracts';
 
 type StationPair = [originId: string, destId: string];
 
@@ -24,13 +24,18 @@ function canAffectTrips({ part, before, after }: Difference): boolean {
   return CLOSURE_KINDS.includes(before?.kind) || CLOSURE_KINDS.includes(after?.kind);
 }
 
+function listBoundaryTimes({ startsAt, validFrom = startsAt, endsAt }: JsonRecord = {}): number[] {
+  return [
+    ...(typeof validFrom === 'string' ? [parseStartInstant(validFrom).getTime()] : []),
+    ...(typeof endsAt === 'string' ? [parseEndInstant(endsAt).getTime()] : []),
+  ];
+}
+
 /** Now, and each later moment at which a changed notice or price begins or a notice ends. */
 function listInstants(differences: Difference[], now: Date): Date[] {
   const laterTimes = differences
     .flatMap(({ before, after }) => [before, after])
-    .flatMap((record) => [record?.startsAt, record?.endsAt, record?.validFrom])
-    .filter((value) => typeof value === 'string')
-    .map((value) => parseStartInstant(value).getTime())
+    .flatMap(listBoundaryTimes)
     .filter((time) => time > now.getTime())
     .sort((first, second) => first - second);
   return [now, ...[...new Set(laterTimes)].map((time) => new Date(time))];

@@ -1,7 +1,7 @@
 import { formatMoney } from '../../format';
 import type { PartName } from '../contracts';
 import { PART_LABELS } from '../wording/field-labels';
-import { isolateText, type LocalizedText } from '../wording/localized-text';
+import { formatReadableDate, isolateText, type LocalizedText } from '../wording/localized-text';
 
 export const WARNING_TEXTS = {
   missingArabic: {
@@ -50,9 +50,18 @@ export function describeEmptiedPart(part: PartName): LocalizedText {
   };
 }
 
-export function describeUncoveredTrips(stopCount: number): LocalizedText {
+export function describePriceGap(
+  labels: LocalizedText,
+  validFrom: string | undefined,
+): LocalizedText {
+  if (validFrom === undefined) {
+    return {
+      en: `From now, these have no price: ${labels.en}. To announce prices ahead, keep today’s rows and add dated ones.`,
+      ar: `من الآن لن يكون هناك سعر لما يلي: ${labels.ar}. لإعلان أسعار قادمة، أبقِ الصفوف الحالية وأضف صفوفًا بتاريخ سريانها.`,
+    };
+  }
   return {
-    en: `From this date, trips of more than ${stopCount} stops have no price. Add the category’s other fares with the same date.`,
-    ar: `من هذا التاريخ لن يكون هناك سعر للرحلات التي يزيد عدد محطاتها على ${stopCount}. أضف باقي أسعار الفئة بالتاريخ نفسه.`,
+    en: `From ${formatReadableDate(validFrom, 'en')}, these have no price: ${labels.en}. Add all the category’s prices with that date.`,
+    ar: `من ${formatReadableDate(validFrom, 'ar')} لن يكون هناك سعر لما يلي: ${labels.ar}. أضف كل أسعار الفئة بالتاريخ نفسه.`,
   };
 }

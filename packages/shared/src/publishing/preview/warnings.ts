@@ -13,6 +13,7 @@ import {
   joinList,
 } from '../wording/localized-text';
 import { getRecordLabel } from '../wording/record-label';
+import { checkPriceCoverage } from './price-gaps';
 import { checkPrices } from './price-warnings';
 import type { RecordWarning, WarningContext } from './record-warning';
 import {
@@ -98,5 +99,9 @@ export function findWarnings(differences: Difference[], context: WarningContext)
       ),
     }));
   });
-  return [...emptiedTables.map((name) => ({ text: describeEmptiedPart(name) })), ...recordWarnings];
+  return [
+    ...emptiedTables.map((name) => ({ text: describeEmptiedPart(name) })),
+    ...checkPriceCoverage(context),
+    ...recordWarnings,
+  ];
 }

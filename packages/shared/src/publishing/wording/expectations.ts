@@ -1,6 +1,7 @@
 import type { Field, Problem } from '../../bundle';
 import { formatAmount } from '../../format';
-import type { LocalizedText } from './localized-text';
+import { joinList, type LocalizedText } from './localized-text';
+import { getValueLabel } from './value-labels';
 
 type DynamicFieldType = 'number' | 'integer' | 'enum' | 'reference';
 
@@ -47,8 +48,11 @@ export function describeExpectedValue(field: Field): LocalizedText {
       };
     }
     case 'enum': {
-      const values = field.values.join(', ');
-      return { en: `Use one of: ${values}.`, ar: `استخدم إحدى هذه القيم: \u2066${values}\u2069.` };
+      const arabicLabels = field.values.map((value) => getValueLabel(value, 'ar'));
+      return {
+        en: `Use one of: ${field.values.join(', ')}.`,
+        ar: `استخدم إحدى هذه القيم: ${joinList(arabicLabels, 'ar')}.`,
+      };
     }
     case 'reference':
       return field.collection === 'stations'
