@@ -1,5 +1,5 @@
 import { expect } from '../support/fixtures';
-import { test } from './desk-fixtures';
+import { PDF_FILE, test } from './desk-fixtures';
 
 async function createPicture(page) {
   return { name: 'platform.png', mimeType: 'image/png', buffer: await page.screenshot() };
@@ -40,6 +40,33 @@ test('a closed section is posted in Cairo time, extended and ended', async ({ de
   await desk.pressInRow(title, 'End now');
   await desk.publish();
   await expect(row).toContainText('Ended');
+});
+
+test('a notice starts by the server’s clock when the editor’s is wrong', async ({ desk, page }) => {
+  await page.clock.setSystemTime('2098-01-01');
+  await desk.signIn('/notices/new?kind=delay');
+  await desk.reviewAndPublish();
+  const [notice] = (await desk.getBundle()).notices;
+  expect(Date.parse(notice.startsAt)).toBeLessThanOrEqual(Date.now());
+});
+
+test('a time typed without a day is today in Cairo', async ({ desk, page }) => {
+  await desk.signIn('/notices/new');
+  await desk.fillDate('Ends', '', '23:59');
+  await expect(page.getByRole('group', { name: 'Ends' }).getByLabel('Day')).toHaveValue(
+    new Date().toLocaleDateString('en-CA', { timeZone: 'Africa/Cairo' }),
+  );
+});
+
+test('an abandoned upload does not hold up a notice', async ({ desk, page }) => {
+  await page.route('**/publishing/media?*', () => undefined);
+  await desk.signIn('/tenders/new');
+  await desk.pickFile(PDF_FILE);
+  await desk.press('Menu');
+  await desk.press('Notices');
+  await desk.press('Leave');
+  await desk.press('Report a delay');
+  await expect(desk.getControl('Review')).toBeEnabled();
 });
 
 test('an article in Arabic alone is added with a picture, then removed', async ({ desk, page }) => {

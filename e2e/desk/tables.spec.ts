@@ -27,6 +27,7 @@ test('a table published by mistake is undone from the history', async ({ desk, p
   await desk.signIn('/tables');
   await desk.pickFile(createFinesCsv('٥٠'));
   await expect(page.getByRole('dialog')).toContainText('Cycling on a platform: 50 EGP');
+  await expect(desk.getControl('Publish')).toBeInViewport();
   await desk.publish();
 
   await desk.press('Menu');

@@ -13,6 +13,7 @@ import {
   type StoredMedia,
 } from '@raseef/shared/publishing';
 import axios, { type AxiosError } from 'axios';
+import { synchronizeClock } from './server-clock';
 import { readSession, type Session } from './session';
 
 const UPLOAD_OPTIONS = { timeout: 0, headers: { 'Content-Type': 'application/octet-stream' } };
@@ -22,6 +23,11 @@ const client = axios.create({ baseURL: '/publishing', timeout: 60_000 });
 client.interceptors.request.use((request) => {
   request.headers.Authorization ??= `Bearer ${readSession()?.key}`;
   return request;
+});
+
+client.interceptors.response.use((response) => {
+  synchronizeClock(String(response.headers.date));
+  return response;
 });
 
 client.interceptors.response.use(undefined, (error: AxiosError) => {
@@ -72,12 +78,14 @@ export async function fetchWorkbook(language: Language): Promise<File> {
 export async function uploadMedia(
   file: File,
   role: MediaRole,
+  signal: AbortSignal | undefined,
   onProgress: (fraction: number) => void,
 ): Promise<StoredMedia> {
   assertWithinLimit(role, file.size);
   const response = await client.post<StoredMedia>('/media', file, {
     ...UPLOAD_OPTIONS,
     params: { role },
+    signal,
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),
   });
   return response.data;

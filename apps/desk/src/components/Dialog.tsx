@@ -16,14 +16,14 @@ export function Dialog(props: DialogProps): ReactElement {
     <Modal.Root opened={isOpen} onClose={onClose} size={width} padding="lg" centered>
       <Modal.Overlay blur={2} />
       <Modal.Content>
-        <Modal.Body>
+        <Modal.Body pb={0}>
           <Modal.Title tabIndex={-1} data-autofocus>
             {title}
           </Modal.Title>
-          <Stack my="lg" aria-live="polite">
+          <Stack mt="lg" mb={4} aria-live="polite">
             {children}
           </Stack>
-          <Group justify="flex-end" gap="sm">
+          <Group className="dialog-actions" justify="flex-end" gap="sm">
             {actions}
           </Group>
         </Modal.Body>

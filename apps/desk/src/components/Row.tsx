@@ -26,7 +26,7 @@ export function Row({ leading, title, details, actions, children }: RowProps): R
           {details}
         </Group>
       </Stack>
-      <Group role="group" aria-labelledby={titleId} gap="xs" ms="auto">
+      <Group role="group" aria-labelledby={titleId} gap="xs" justify="flex-end" ms="auto">
         {actions}
       </Group>
       {children}

@@ -48,7 +48,7 @@ export const en = {
     openPeriod: 'From {{start}} until you end it',
     end: 'End now',
     extend: 'Add an hour',
-    searchStations: 'Type a station’s name',
+    searchStations: 'Station name',
     noStations: 'No station has that name',
     sectionHint: 'The two stations at the ends of the closed section.',
     optionalStationsHint: 'Leave empty unless only some stations are affected.',

@@ -102,6 +102,14 @@
   line-height: 1.5;
 }
 
+/* The actions stay in view below a long review. */
+.dialog-actions {
+  position: sticky;
+  bottom: 0;
+  padding-block: 16px 20px;
+  background: var(--card);
+}
+
 .tag {
   flex: none;
   max-width: 100%;
@@ -150,4 +158,13 @@
 /* An English input inside the Arabic page, and the reverse, follows its own direction. */
 .mantine-Input-input[dir] {
   text-align: start;
+}
+
+/* Numbers, references and links keep their own order, but line up with their Arabic label. */
+[dir='rtl'] .mantine-Input-input[dir='auto'] {
+  text-align: right;
+}
+
+[dir='rtl'] ::-webkit-calendar-picker-indicator {
+  margin-inline: 8px 0;
 }

@@ -7,6 +7,7 @@ import {
   type NoticePhase,
 } from '@raseef/shared/publishing';
 import type { ReactElement } from 'react';
+import { getServerTime } from '../../api/server-clock';
 import { EditLink, RemoveButton, Row } from '../../components/Row';
 import { IconTile, Tag, type Tone } from '../../components/tone';
 import { useLocale } from '../../i18n/i18n';
@@ -31,7 +32,7 @@ function addHour(isoText: string): string {
 export function NoticeRow({ notice, onReplace }: NoticeRowProps): ReactElement {
   const { t, language } = useLocale();
   const { startsAt, endsAt } = notice;
-  const phase = getNoticePhase(notice, new Date());
+  const phase = getNoticePhase(notice, getServerTime());
   const { icon, tone } = NOTICE_STYLES[notice.kind];
   const [start, end] = [startsAt, endsAt].map(
     (isoText) => isoText && formatReadableDate(isoText, language),
@@ -59,7 +60,7 @@ export function NoticeRow({ notice, onReplace }: NoticeRowProps): ReactElement {
           )}
           <EditLink recordId={notice.id} />
           {phase === 'active' ? (
-            <Button onClick={() => onReplace(endNotice(notice, new Date()))}>
+            <Button onClick={() => onReplace(endNotice(notice, getServerTime()))}>
               {t('notices.end')}
             </Button>
           ) : (

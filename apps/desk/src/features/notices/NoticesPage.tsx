@@ -6,6 +6,7 @@ import { CircleCheck } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { contentQuery } from '../../api/queries';
+import { getServerTime } from '../../api/server-clock';
 import { Page } from '../../components/Page';
 import { EmptyState, QueryState } from '../../components/states';
 import { IconTile } from '../../components/tone';
@@ -33,7 +34,7 @@ export function NoticesPage(): ReactElement {
     const change = { kind: 'record', collection: 'notices', baseVersion: bundleVersion } as const;
     return (
       <ul className="card rows">
-        {sortByPhase(notices, new Date()).map((notice) => (
+        {sortByPhase(notices, getServerTime()).map((notice) => (
           <NoticeRow
             key={notice.id}
             notice={notice}

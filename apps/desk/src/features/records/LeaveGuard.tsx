@@ -15,19 +15,19 @@ export function LeaveGuard({ isDirty }: { isDirty: boolean }): ReactElement {
   useBeforeUnload((event) => {
     if (isDirty) event.preventDefault();
   });
-  const stay = (): void => blocker.reset?.();
+  const cancelNavigation = (): void => blocker.reset?.();
   return (
     <Dialog
       isOpen={blocker.state === 'blocked'}
       title={t('form.discardTitle')}
       width="28rem"
-      onClose={stay}
+      onClose={cancelNavigation}
       actions={
         <>
           <Button variant="default" onClick={() => blocker.proceed?.()}>
             {t('form.discard')}
           </Button>
-          <Button onClick={stay}>{t('form.keepEditing')}</Button>
+          <Button onClick={cancelNavigation}>{t('form.keepEditing')}</Button>
         </>
       }
     >

@@ -26,7 +26,7 @@ export function RecordForm({ collection, Fields, initialBase }: RecordFormProps)
 
   function handleSubmit(event: SubmitEvent<HTMLFormElement>): void {
     event.preventDefault();
-    flushSync(editor.submit);
+    flushSync(editor.submitForm);
     event.currentTarget.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus();
   }
 
@@ -48,7 +48,7 @@ export function RecordForm({ collection, Fields, initialBase }: RecordFormProps)
           </Group>
         </Stack>
       </form>
-      <ReviewDialog review={editor.review} onRebase={editor.rebase} />
+      <ReviewDialog review={editor.review} onRebase={editor.rebaseEdits} />
       <LeaveGuard isDirty={editor.isDirty || isUploading} />
     </>
   );

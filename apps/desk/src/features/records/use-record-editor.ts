@@ -3,16 +3,13 @@ import type { Bundle } from '@raseef/shared';
 import { isSameJson, type JsonRecord } from '@raseef/shared/publishing';
 import { useState } from 'react';
 import { fetchContent, reviewChange } from '../../api/client';
+import { getServerTime } from '../../api/server-clock';
 import { useLocale } from '../../i18n/i18n';
 import { useReview, type Review } from '../review/use-review';
 import type { FormCollection } from './collections';
 import { checkForm, type EditBase } from './model/check-form';
-import {
-  readFormValues,
-  rebaseFormValues,
-  type FormProblems,
-  type FormValues,
-} from './model/form-values';
+import { readFormValues, type FormProblems, type FormValues } from './model/form-values';
+import { rebaseForm } from './model/rebase-form';
 
 export interface RecordEditor {
   collection: FormCollection;
@@ -22,8 +19,8 @@ export interface RecordEditor {
   isDirty: boolean;
   hasProblems: boolean;
   getProblem(inputName: string): string | undefined;
-  submit(): void;
-  rebase(): void;
+  submitForm(): void;
+  rebaseEdits(): void;
 }
 
 export interface FieldsProps {
@@ -59,20 +56,24 @@ export function useRecordEditor(collection: FormCollection, initialBase: EditBas
     return isSameJson(checked, typed) ? lastCheck.problems[inputName]?.[language] : undefined;
   }
 
-  function submit(): void {
-    const { change, problems } = checkForm(collection, form.values, base, new Date());
+  function submitForm(): void {
+    const { change, problems } = checkForm(collection, form.values, base, getServerTime());
     setLastCheck({ values: form.values, problems });
     if (Object.keys(problems).length === 0) review.openChange(change);
   }
 
-  function rebase(): void {
+  function rebaseEdits(): void {
     review.openLoader(async () => {
       const bundle = await fetchContent();
       const record = findRecord(bundle, collection, base.record.id) ?? base.record;
-      const values = rebaseFormValues(form.values, baseValues, readFormValues(collection, record));
+      const latest = readFormValues(collection, record);
+      const revisions = { initial: baseValues, edited: form.values, latest };
+      const { values, warnings } = rebaseForm(collection, revisions, bundle);
       setBase({ bundle, record });
       form.setValues(values);
-      return reviewChange(checkForm(collection, values, { bundle, record }, new Date()).change);
+      const { change } = checkForm(collection, values, { bundle, record }, getServerTime());
+      const { preview } = await reviewChange(change);
+      return { change, preview: { ...preview, warnings: [...warnings, ...preview.warnings] } };
     });
   }
 
@@ -84,7 +85,7 @@ export function useRecordEditor(collection: FormCollection, initialBase: EditBas
     isDirty: !isSameJson(form.values, baseValues),
     hasProblems: Object.keys(lastCheck?.problems ?? {}).some(getProblem),
     getProblem,
-    submit,
-    rebase,
+    submitForm,
+    rebaseEdits,
   };
 }

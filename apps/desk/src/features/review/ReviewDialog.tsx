@@ -25,7 +25,7 @@ export function ReviewDialog({ review, conflictHint, onRebase }: ReviewDialogPro
 
   const actions = (
     <>
-      <Button variant="default" disabled={review.isPublishing} onClick={review.close}>
+      <Button variant="default" disabled={review.isPublishing} onClick={review.closeDialog}>
         {t('review.back')}
       </Button>
       {errorCode === 'conflict' && onRebase && (
@@ -38,7 +38,7 @@ export function ReviewDialog({ review, conflictHint, onRebase }: ReviewDialogPro
         <Button
           leftSection={<Send className="mirrored" />}
           loading={review.isPublishing}
-          onClick={review.publish}
+          onClick={review.publishChange}
         >
           {t('review.publish')}
         </Button>
@@ -51,7 +51,7 @@ export function ReviewDialog({ review, conflictHint, onRebase }: ReviewDialogPro
       title={t('review.title')}
       width="42rem"
       actions={actions}
-      onClose={review.close}
+      onClose={review.closeDialog}
     >
       {review.isChecking && <LoadingState label={t('review.checking')} />}
       {preview && <PreviewView preview={preview} />}

@@ -16,9 +16,9 @@ export interface Review {
   error: Error | null;
   openChange(change: ContentChange): void;
   openLoader(load: LoadReview): void;
-  publish(): void;
+  publishChange(): void;
   retryCheck(): void;
-  close(): void;
+  closeDialog(): void;
 }
 
 /** Check, preview and publish: the state of the dialog that every change passes through. */
@@ -50,9 +50,9 @@ export function useReview(pathAfterPublishing: string): Review {
     error,
     openLoader,
     openChange: (change) => openLoader(() => reviewChange(change)),
-    publish: () => check.data && publishing.mutate(check.data.change),
+    publishChange: () => check.data && publishing.mutate(check.data.change),
     retryCheck: () => check.variables && openLoader(check.variables),
-    close() {
+    closeDialog() {
       if (publishing.isPending) return;
       dialog.close();
       // After a conflict, the list behind the dialog must show the colleague's change.

@@ -1,5 +1,7 @@
 import { Group, Input, TextInput } from '@mantine/core';
+import { formatCairoIsoDate } from '@raseef/shared';
 import type { ReactElement } from 'react';
+import { getServerTime } from '../../../api/server-clock';
 import { useLocale } from '../../../i18n/i18n';
 
 interface DateTimeInputProps {
@@ -17,6 +19,9 @@ export function DateTimeInput({ value, onChange, ...wrapper }: DateTimeInputProp
   const isInvalid = wrapper.error !== undefined;
   const setValue = (newDay: string, newTime: string): void =>
     onChange(newTime === '' ? newDay : `${newDay}T${newTime}`);
+  // A time without a day means today.
+  const setTime = (newTime: string): void =>
+    setValue(day === '' && newTime !== '' ? formatCairoIsoDate(getServerTime()) : day, newTime);
   return (
     <Input.Wrapper {...wrapper} labelElement="div" role="group" aria-label={wrapper.label}>
       <Group gap="xs" mb={4}>
@@ -37,7 +42,7 @@ export function DateTimeInput({ value, onChange, ...wrapper }: DateTimeInputProp
           aria-label={t('form.time')}
           error={isInvalid}
           value={time}
-          onChange={(event) => setValue(day, event.target.value)}
+          onChange={(event) => setTime(event.target.value)}
         />
       </Group>
     </Input.Wrapper>

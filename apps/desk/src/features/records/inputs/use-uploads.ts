@@ -1,6 +1,7 @@
 import { useMap } from '@mantine/hooks';
 import type { MediaRole, StoredMedia } from '@raseef/shared/publishing';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { uploadMedia } from '../../../api/client';
 
 const UPLOAD_MUTATION_KEY = ['upload'];
@@ -20,12 +21,22 @@ export function useUploads(
   onUploaded: (media: StoredMedia, file: File) => void,
 ): Uploads {
   const statesByFile = useMap<File, number | Error>();
+  const abortSignalRef = useRef<AbortSignal>(undefined);
+  // An abandoned upload would keep the Review button of the next form disabled.
+  useEffect(() => {
+    const controller = new AbortController();
+    abortSignalRef.current = controller.signal;
+    return () => controller.abort();
+  }, []);
+
   const { mutate } = useMutation({
     mutationKey: UPLOAD_MUTATION_KEY,
     // Mutations in one scope run in turn, so files are attached in the order they were picked.
     scope: { id: 'upload' },
     mutationFn: (file: File) =>
-      uploadMedia(file, role, (progress) => statesByFile.set(file, progress)),
+      uploadMedia(file, role, abortSignalRef.current, (progress) =>
+        statesByFile.set(file, progress),
+      ),
     onError: (error, file) => statesByFile.set(file, error),
     onSuccess(media, file) {
       statesByFile.delete(file);

@@ -33,7 +33,7 @@ export function readAttachments(collection: FormCollection, record: JsonRecord):
     const { imageUrls = [], imageDescriptions, imageDescriptionsAr } = record as Partial<Article>;
     return imageUrls.map((url, index) =>
       createAttachment(
-        { id: String(index), url },
+        { id: `${index}${url}`, url },
         imageDescriptions?.[index],
         imageDescriptionsAr?.[index],
       ),

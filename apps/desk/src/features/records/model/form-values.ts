@@ -29,6 +29,11 @@ export type FormProblems = Record<string, LocalizedText>;
 
 export const ATTACHMENT_FIELD = /^(?:imageUrls|imageDescriptions(?:Ar)?|files)$/;
 
+const MISSING_DAY_TEXT = {
+  en: 'Choose the day, or clear the time.',
+  ar: 'اختر اليوم، أو امسح الساعة.',
+};
+
 /** The typed fields of a collection, from the bundle's own declaration. */
 export function listFormFields(collection: FormCollection): FormField[] {
   const fields: RecordFields = collectionFields[collection];
@@ -52,6 +57,8 @@ function parseInput(field: Field, typedText: string): ParseResult<unknown> {
   if (text === '' && field.isOptional) return { ok: true, value: undefined };
   if (field.type === 'list') return { ok: true, value: splitLines(text) };
   if (text === '') return { ok: true, value: undefined };
+  if (field.type === 'dateTime' && text.startsWith('T'))
+    return { ok: false, reason: MISSING_DAY_TEXT };
   return field.type === 'money' ? parseNumber(text, field) : { ok: true, value: text };
 }
 
@@ -92,20 +99,4 @@ export function writeRecord(
   const areAttachmentsKept = attachments.length > 0 && isSameJson(attachments, initial.attachments);
   if (!areAttachmentsKept) Object.assign(record, writeAttachments(collection, attachments, record));
   return { record, problems };
-}
-
-/** The inputs of `latest`, except those that the editor has changed from `initial`. */
-export function rebaseFormValues(
-  edited: FormValues,
-  initial: FormValues,
-  latest: FormValues,
-): FormValues {
-  const editedTexts = Object.entries(edited.texts).filter(
-    ([name, text]) => text !== initial.texts[name],
-  );
-  const areAttachmentsEdited = !isSameJson(edited.attachments, initial.attachments);
-  return {
-    texts: { ...latest.texts, ...Object.fromEntries(editedTexts) },
-    attachments: areAttachmentsEdited ? edited.attachments : latest.attachments,
-  };
 }
