@@ -24,6 +24,12 @@
       * {
         scrollbar-width: none;
       }
+      /* A covered screen keeps its layout, as on a phone. Otherwise its list forgets its position. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        content-visibility: hidden;
+        pointer-events: none;
+      }
       :focus-visible {
         outline: 2px solid #0d9488;
         outline-offset: -2px;

@@ -17,7 +17,12 @@ export function useOpenTrip(): (ends: Pick<TripForm, 'originId' | 'destId'>) => 
         ends.originId ?? (previous.originId === ends.destId ? undefined : previous.originId);
       const destId =
         ends.destId ?? (previous.destId === ends.originId ? undefined : previous.destId);
-      tripForm.setState({ originId, destId, departureAt: undefined });
+      tripForm.setState({
+        originId,
+        destId,
+        departureAt: undefined,
+        isPlanned: originId !== undefined && destId !== undefined,
+      });
       openTab({ pathname: '/trip', params: { from: originId, to: destId } });
     },
     [tripForm],

@@ -4,7 +4,7 @@ import HouseIcon from 'lucide-react-native/icons/house';
 import MapIcon from 'lucide-react-native/icons/map';
 import RouteIcon from 'lucide-react-native/icons/route';
 import SettingsIcon from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../components/ui/AppText';
 import { Icon } from '../components/ui/Icon';
@@ -23,7 +23,6 @@ const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const t = useShellText();
-  const tSection = useSectionText();
   const styles = useStyles();
   const { canvas } = useTheme().colours;
   return (
@@ -33,35 +32,58 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       style={[styles.backdrop, { paddingBottom: insets.bottom + TAB_BAR.bottomMargin }]}
     >
       <View role="tablist" aria-label={t('mainNavigation')} style={styles.bar}>
-        {TABS.map(({ routeName, section, icon }) => {
-          const isSelected = state.routes[state.index]?.name === routeName;
-          const colour = isSelected ? 'primary' : 'textMuted';
-          const params = state.routes.find((route) => route.name === routeName)?.params;
-          return (
-            <Touchable
-              key={routeName}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(routeName, params)}
-              style={[styles.tab, isSelected && styles.selectedTab]}
-            >
-              <Icon icon={icon} size={22} colour={colour} />
-              <AppText
-                variant="captionStrong"
-                colour={colour}
-                align="center"
-                maxScale={1.15}
-                numberOfLines={1}
-              >
-                {tSection(section)}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <TabButton
+            key={tab.routeName}
+            tab={tab}
+            isSelected={state.routes[state.index]?.name === tab.routeName}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </LinearGradient>
   );
 }
+
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: (typeof TABS)[number];
+  isSelected: boolean;
+}
+
+const TabButton = memo(function TabButton({
+  tab,
+  isSelected,
+  navigation,
+}: TabButtonProps): ReactElement {
+  const tSection = useSectionText();
+  const styles = useStyles();
+  const colour = isSelected ? 'primary' : 'textMuted';
+
+  function selectTab(): void {
+    const route = navigation.getState().routes.find(({ name }) => name === tab.routeName);
+    navigation.navigate(tab.routeName, route?.params);
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={selectTab}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+    >
+      <Icon icon={tab.icon} size={22} colour={colour} />
+      <AppText
+        variant="captionStrong"
+        colour={colour}
+        align="center"
+        maxScale={1.15}
+        numberOfLines={1}
+      >
+        {tSection(tab.section)}
+      </AppText>
+    </Touchable>
+  );
+});
 
 const useStyles = createThemedStyles((colours) => ({
   backdrop: {

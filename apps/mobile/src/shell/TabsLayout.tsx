@@ -1,8 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
-import { DirectionScope } from '../components/ui/DirectionScope';
-import { layoutStyles } from '../components/ui/Layout';
 import { RideGuide } from '../features/ride';
 import { LocaleContext, useLocale } from '../i18n/locale';
 import { ThemeContext, useTheme } from '../theme/theme';
@@ -17,9 +15,7 @@ function TabScope({ children }: { children: ReactNode }): ReactElement {
   const deferredTheme = useDeferredValue(theme);
   return (
     <ThemeContext value={isFocused ? theme : deferredTheme}>
-      <LocaleContext value={isFocused ? locale : deferredLocale}>
-        <DirectionScope style={layoutStyles.fill}>{children}</DirectionScope>
-      </LocaleContext>
+      <LocaleContext value={isFocused ? locale : deferredLocale}>{children}</LocaleContext>
     </ThemeContext>
   );
 }

@@ -14,6 +14,8 @@ export interface TripForm {
   destId?: string;
   /** Undefined means now. */
   departureAt?: Date;
+  /** The rider has asked for the result, which from then on follows every change. */
+  isPlanned?: boolean;
 }
 
 export interface Stores {

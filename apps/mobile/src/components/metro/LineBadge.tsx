@@ -1,5 +1,5 @@
 import { getLine, getLocalized } from '@raseef/shared';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../i18n/locale';
 import { useBundle } from '../../stores/hooks';
@@ -9,7 +9,13 @@ import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Layout';
 
 /** A line is always shown by its number as well as its colour. */
-export function LineBadge({ lineId, size = 28 }: { lineId: string; size?: number }): ReactElement {
+export const LineBadge = memo(function LineBadge({
+  lineId,
+  size = 28,
+}: {
+  lineId: string;
+  size?: number;
+}): ReactElement {
   const line = getLine(useBundle(), lineId);
   const { language } = useLocale();
   return (
@@ -28,7 +34,7 @@ export function LineBadge({ lineId, size = 28 }: { lineId: string; size?: number
       </AppText>
     </View>
   );
-}
+});
 
 export function LineBadges({ lineIds, size }: { lineIds: string[]; size?: number }): ReactElement {
   return (

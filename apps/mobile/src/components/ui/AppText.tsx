@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { getTextDirection, type Direction } from '../../i18n/direction';
 import { useTheme } from '../../theme/theme';
 import { TEXT_VARIANTS, type Colours, type TextVariant } from '../../theme/tokens';
@@ -30,6 +30,16 @@ function resolveTextAlign(
   return isAtEnd === isStartOnRight ? 'left' : 'right';
 }
 
+const stylesByKey = new Map<string, TextStyle>();
+
+/** Equal styles share one object, which the renderer then neither converts nor compares again. */
+function getCachedStyle(style: TextStyle): TextStyle {
+  const key = Object.values(style).join();
+  const cachedStyle = stylesByKey.get(key) ?? StyleSheet.create({ style }).style;
+  stylesByKey.set(key, cachedStyle);
+  return cachedStyle;
+}
+
 /** The one text primitive: it settles the font, scale, direction and alignment. */
 export function AppText({
   variant = 'body',
@@ -50,7 +60,7 @@ export function AppText({
   const fontSize =
     baseSize *
     Math.max(1, Math.min(textScale, maxScale ?? textScale) / Math.max(1, systemFontScale));
-  const textStyle: TextStyle = {
+  const textStyle = getCachedStyle({
     fontFamily,
     fontSize,
     lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIOS[textDirection]),
@@ -58,7 +68,7 @@ export function AppText({
     textAlign: resolveTextAlign(align, layoutDirection, textDirection),
     writingDirection: textDirection,
     minWidth: 0,
-  };
+  });
   return (
     <Text
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../../theme/theme';
 import { radii, TONES, type Tone } from '../../theme/tokens';
@@ -13,7 +13,11 @@ interface BadgeProps {
   icon?: LucideIcon;
 }
 
-export function Badge({ label, tone = 'primary', icon }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({
+  label,
+  tone = 'primary',
+  icon,
+}: BadgeProps): ReactElement {
   const { colours } = useTheme();
   const { foreground, background } = TONES[tone];
   return (
@@ -24,7 +28,7 @@ export function Badge({ label, tone = 'primary', icon }: BadgeProps): ReactEleme
       </AppText>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -3,11 +3,12 @@ import { Platform, View, type ViewProps } from 'react-native';
 import type { Direction } from '../../i18n/direction';
 import { useLocale } from '../../i18n/locale';
 
-const DirectionContext = createContext<Direction>('ltr');
+const DirectionContext = createContext<Direction | undefined>(undefined);
 
 /** The layout direction here, which inside a `DirectionScope` can differ from the language's. */
 export function useDirection(): Direction {
-  return useContext(DirectionContext);
+  const locale = useLocale();
+  return useContext(DirectionContext) ?? locale.direction;
 }
 
 /** Lays its children out in `direction`, by default the language's. A modal needs its own. */
@@ -24,7 +25,7 @@ export function DirectionScope({
       ? { style, dir: scopeDirection, lang: scopeDirection === 'rtl' ? 'ar' : 'en' }
       : { style: [style, { direction: scopeDirection }] };
   return (
-    <DirectionContext value={scopeDirection}>
+    <DirectionContext value={direction}>
       <View {...viewProps} {...platformProps} />
     </DirectionContext>
   );

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/theme';
 import { TONES, type Tone } from '../../theme/tokens';
@@ -12,7 +12,7 @@ interface IconTileProps {
   isRound?: boolean;
 }
 
-export function IconTile({
+export const IconTile = memo(function IconTile({
   icon,
   tone = 'primary',
   size = 42,
@@ -35,7 +35,7 @@ export function IconTile({
       <Icon icon={icon} size={Math.round(size * 0.48)} colour={foreground} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },

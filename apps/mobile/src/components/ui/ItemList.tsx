@@ -3,6 +3,7 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { ContentRefreshControl } from './ContentRefreshControl';
+import { useHasPainted } from './Deferred';
 import { Column } from './Layout';
 import { useContentPadding } from './ScreenFrame';
 import { SCROLL_PROPS } from './ScrollArea';
@@ -22,7 +23,7 @@ interface ItemListProps<Item> {
   scrollResetKey?: string;
 }
 
-const DRAW_DISTANCE = 200;
+const DRAW_DISTANCE = 150;
 /** A screenful in one pass. The default of two items a pass takes five layouts to fill the screen. */
 const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 8 };
 const MAINTAIN_NO_POSITION = { disabled: true };
@@ -46,7 +47,7 @@ export function ItemList<Item>({
       {...SCROLL_PROPS}
       ref={listRef}
       data={items}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={useHasPainted() ? DRAW_DISTANCE : 0}
       overrideProps={FIRST_RENDER_OPTIONS}
       keyExtractor={getKey}
       getItemType={getItemType}

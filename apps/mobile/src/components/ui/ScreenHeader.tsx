@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left';
-import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useCommonText } from '../../i18n/common-messages';
 import { goBack } from '../../navigation/navigation';
@@ -20,7 +20,7 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
-export function ScreenHeader({
+export const ScreenHeader = memo(function ScreenHeader({
   title,
   isTab = false,
   logo,
@@ -32,7 +32,11 @@ export function ScreenHeader({
 
   useFocusEffect(
     useCallback(() => {
-      if (titleRef.current) feedback.focusElement(titleRef.current);
+      // A view can take the focus only once it has been laid out.
+      const frame = requestAnimationFrame(
+        () => titleRef.current && feedback.focusElement(titleRef.current),
+      );
+      return () => cancelAnimationFrame(frame);
     }, [feedback]),
   );
 
@@ -54,7 +58,7 @@ export function ScreenHeader({
       {actions}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { minHeight: 72, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Deferred } from '../../../components/ui/Deferred';
@@ -15,7 +15,7 @@ import { StaleContentWarning, UnreadRecordsWarning } from '../components/HomeWar
 import { SectionTiles } from '../components/SectionTiles';
 import { useHomeText } from '../messages';
 
-export function HomeScreen(): ReactElement {
+export const HomeScreen = memo(function HomeScreen(): ReactElement {
   const t = useHomeText();
   const tCommon = useCommonText();
   return (
@@ -36,4 +36,4 @@ export function HomeScreen(): ReactElement {
       </Deferred>
     </Screen>
   );
-}
+});

@@ -1,5 +1,5 @@
 import MapIcon from 'lucide-react-native/icons/map';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState, LoadingState, NothingPublished } from '../../../components/ui/EmptyState';
 import { Screen } from '../../../components/ui/Screen';
@@ -12,7 +12,7 @@ import { showList } from '../hooks/use-map-params';
 import { useMapText } from '../messages';
 import { LineListView } from './LineListView';
 
-export function MapScreen(): ReactElement {
+export const MapScreen = memo(function MapScreen(): ReactElement {
   const t = useMapText();
   const tCommon = useCommonText();
   const tSection = useSectionText();
@@ -40,4 +40,4 @@ export function MapScreen(): ReactElement {
       )}
     </Screen>
   );
-}
+});

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import BellRingIcon from 'lucide-react-native/icons/bell-ring';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import CloudOffIcon from 'lucide-react-native/icons/cloud-off';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ListRow, type ListRowProps } from '../../../components/ui/ListRow';
 import { useCommonText } from '../../../i18n/common-messages';
 import { useFormatters } from '../../../i18n/format';
@@ -14,7 +14,11 @@ import { useNoticeText } from '../messages';
 const MAX_CURRENT_AGE_MS = 10 * MINUTE_MS;
 
 /** The state of service and when it was last checked. Opens the notices unless `isStatic`. */
-export function ServiceStatusRow({ isStatic = false }: { isStatic?: boolean }): ReactElement {
+export const ServiceStatusRow = memo(function ServiceStatusRow({
+  isStatic = false,
+}: {
+  isStatic?: boolean;
+}): ReactElement {
   const t = useNoticeText();
   const tCommon = useCommonText();
   const { formatAge } = useFormatters();
@@ -42,4 +46,4 @@ export function ServiceStatusRow({ isStatic = false }: { isStatic?: boolean }): 
       onPress={isStatic ? undefined : () => router.push('/notices')}
     />
   );
-}
+});

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import HeartIcon from 'lucide-react-native/icons/heart';
 import LockIcon from 'lucide-react-native/icons/lock';
 import ScrollTextIcon from 'lucide-react-native/icons/scroll-text';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { RiderCategoryRow } from '../../../components/metro/RiderCategoryRow';
 import { StepFreeRow } from '../../../components/metro/StepFreeRow';
 import { RowGroup } from '../../../components/ui/Card';
@@ -17,7 +17,7 @@ import { DeleteDataRow } from '../components/DeleteDataRow';
 import { DisplaySettings } from '../components/DisplaySettings';
 import { useSettingsText } from '../messages';
 
-export function SettingsScreen(): ReactElement {
+export const SettingsScreen = memo(function SettingsScreen(): ReactElement {
   const t = useSettingsText();
   const tSection = useSectionText();
   const { system } = useServices();
@@ -58,4 +58,4 @@ export function SettingsScreen(): ReactElement {
       </Deferred>
     </Screen>
   );
-}
+});

@@ -11,7 +11,7 @@ export function HomePlannerCard(): ReactElement {
   return (
     <PlannerCard
       ends={form}
-      onChange={(ends) => tripForm.setState(ends)}
+      onChange={(ends) => tripForm.setState({ ...ends, isPlanned: false })}
       onPlan={() => openTrip(form)}
     />
   );

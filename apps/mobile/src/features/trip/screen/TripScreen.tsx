@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Deferred } from '../../../components/ui/Deferred';
 import { Screen } from '../../../components/ui/Screen';
@@ -9,27 +9,39 @@ import { SavedTripList } from '../../saved-trips';
 import { PlannerCard } from '../components/PlannerCard';
 import { TripOptions } from '../components/TripOptions';
 import { TripResult } from '../components/TripResult';
-import { useTripPlanner } from '../hooks/use-trip-planner';
+import { useTripLink, useTripPlanner } from '../hooks/use-trip-planner';
 
 export function TripScreen(): ReactElement {
+  useTripLink();
+  return <TripView />;
+}
+
+/** Memoized, because the router renders every mounted tab again on each navigation. */
+const TripView = memo(function TripView(): ReactElement {
   const tSection = useSectionText();
-  const { form, request, changeEnds, changeDeparture, planTrip } = useTripPlanner();
+  const { form, departureAt, request, updateForm } = useTripPlanner();
   const scrollRef = useRef<ScrollView>(null);
-  const tripKey = request && `${request.originId}/${request.destId}`;
 
   // A trip opened from the saved list at the bottom must come into view.
-  useChangeEffect(tripKey, () => scrollRef.current?.scrollTo({ y: 0, animated: false }));
+  useChangeEffect(form, () => scrollRef.current?.scrollTo({ y: 0, animated: false }));
 
   return (
     <Screen isTab title={tSection('trip')} scrollRef={scrollRef}>
       <ResumeRideRow />
-      <PlannerCard ends={form} onChange={changeEnds} onPlan={request ? undefined : planTrip}>
-        <TripOptions departureAt={form.departureAt} onDepartureChange={changeDeparture} />
+      <PlannerCard
+        ends={form}
+        onChange={updateForm}
+        onPlan={request ? undefined : () => updateForm({ isPlanned: true })}
+      >
+        <TripOptions
+          departureAt={departureAt}
+          onDepartureChange={(nextDepartureAt) => updateForm({ departureAt: nextDepartureAt })}
+        />
       </PlannerCard>
-      {request && <TripResult key={tripKey} request={request} onEndsChange={changeEnds} />}
+      {request && <TripResult request={request} onEndsChange={updateForm} />}
       <Deferred>
         <SavedTripList />
       </Deferred>
     </Screen>
   );
-}
+});
