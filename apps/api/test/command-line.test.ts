@@ -87,6 +87,26 @@ describe('publish', () => {
     },
   );
 
+  it('keeps the edits of two exports that are published from one account', async () => {
+    const { databaseUrl, editor, bundle } = await startServer();
+    const { runCommand, writeFile } = createWorkspace(databaseUrl);
+    writeFile('first.json', { ...bundle, fines: [] });
+    writeFile('second.json', { ...bundle, offices: [] });
+    await runCommand('publish', 'first.json');
+    await runCommand('publish', 'second.json');
+    expect((await editor.request('content')).body).toMatchObject({ fines: [], offices: [] });
+  });
+
+  it('undoes an edited export when given the unedited one', async () => {
+    const { databaseUrl, editor, bundle } = await startServer();
+    const { runCommand, writeFile } = createWorkspace(databaseUrl);
+    writeFile('edited.json', { ...bundle, fines: [] });
+    writeFile('unedited.json', bundle);
+    await runCommand('publish', 'edited.json');
+    await runCommand('publish', 'unedited.json');
+    expect((await editor.request('content')).body.fines).toEqual(bundle.fines);
+  });
+
   it('takes one table as CSV', async () => {
     const { databaseUrl, editor } = await startServer();
     const { runCommand, writeFile } = createWorkspace(databaseUrl);

@@ -64,7 +64,7 @@ function publishSource(userPath: string, options: PublishOptions): Promise<void>
     const source = await loadBundle(sourcePath, (filePath, role) =>
       services.get(MediaStore).storeFile(filePath, role),
     );
-    return submitChange(services, options, { kind: 'bundle', ...source });
+    return submitChange(services, options, { kind: 'bundle', sourcePath, ...source });
   });
 }
 

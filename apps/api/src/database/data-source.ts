@@ -3,6 +3,7 @@ import { getErrorMessage } from '../common/logger/error-message';
 import { MediaChunk, MediaFile } from '../modules/media/media.entities';
 import { Release } from '../modules/releases/release.entity';
 import { CreateContentTables1799400000000 } from './migrations/1799400000000-create-content-tables';
+import { AddReleaseSourcePath1799420000000 } from './migrations/1799420000000-add-release-source-path';
 
 const ADVISORY_LOCK_IDS = { migration: 7_270_001, publishing: 7_270_002 };
 
@@ -24,7 +25,7 @@ export async function connectDatabase(databaseUrl: string): Promise<DataSource> 
     type: 'postgres',
     url: databaseUrl,
     entities: [Release, MediaFile, MediaChunk],
-    migrations: [CreateContentTables1799400000000],
+    migrations: [CreateContentTables1799400000000, AddReleaseSourcePath1799420000000],
     connectTimeoutMS: 5000,
     extra: { query_timeout: 20_000, keepAlive: true },
   });

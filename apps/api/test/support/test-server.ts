@@ -1,7 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { createTemporaryDatabase } from '../../../../dev/scripts/database.mjs';
 import { loadConfig } from '../../src/common/config/app-config';
 import { formatPublisherEntry } from '../../src/common/security/publisher-key';
@@ -52,6 +52,6 @@ export async function startEmptyServer(environment = {}) {
 /** A server whose only release, `bundle`, is the starter content. */
 export async function startServer(environment = {}) {
   const server = await startEmptyServer(environment);
-  await server.editor.publishStarter();
+  expect(await server.editor.publishStarter()).toMatchObject({ status: 201 });
   return { ...server, bundle: await server.editor.getBundle() };
 }

@@ -43,7 +43,7 @@ export type ContentChange =
   | RecordChange
   | TablesChange
   | { kind: 'restore'; baseVersion?: number; version: number }
-  | { kind: 'bundle'; baseVersion?: number; bundle: JsonRecord };
+  | { kind: 'bundle'; baseVersion?: number; bundle: JsonRecord; sourcePath?: string };
 
 /** A problem, conflict or warning in plain words. */
 export interface Finding {

@@ -18,7 +18,7 @@ import {
 import type { EntityManager } from 'typeorm';
 import { checkStoredMedia } from '../media/check-media';
 import { MediaStore } from '../media/media-store';
-import { ReleaseStore } from '../releases/release-store';
+import { ReleaseStore, type ReleaseAuthorship } from '../releases/release-store';
 
 interface ResolvedChange {
   current: Bundle | undefined;
@@ -92,18 +92,29 @@ export class ChangeResolver {
 
   /** Who last changed each record since `base`. */
   private async findAuthorsSince(base: Bundle): Promise<Map<string, string>> {
-    const releases = await this.releases.listReleasesAfter(base.bundleVersion);
+    const releases = await this.listConcurrentReleases(base);
     return new Map(
-      releases
-        // Publishing the same exported files again supersedes their earlier publishes.
-        .filter(({ kind, publisher }) => {
-          const areBothBundles = kind === 'bundle' && this.change.kind === 'bundle';
-          return !areBothBundles || publisher !== this.publisher;
-        })
-        .flatMap(({ publisher, changedRecordIds }) =>
-          changedRecordIds.map((id): [string, string] => [id, publisher]),
-        ),
+      releases.flatMap(({ publisher, changedRecordIds }) =>
+        changedRecordIds.map((id): [string, string] => [id, publisher]),
+      ),
     );
+  }
+
+  /**
+   * An export supersedes its publisher's bundles from the same path, or from any path if it is
+   * unedited. Any other may come from a colleague who shares the publisher's account.
+   */
+  private async listConcurrentReleases(base: Bundle): Promise<ReleaseAuthorship[]> {
+    const { change } = this;
+    const releases = await this.releases.listReleasesAfter(base.bundleVersion);
+    if (change.kind !== 'bundle' || releases.length === 0) return releases;
+
+    const isUnedited = diffContent(base, await this.validateWithMedia(change.bundle)).length === 0;
+    return releases.filter(({ kind, publisher, sourcePath }) => {
+      const isOwnBundle = kind === 'bundle' && publisher === this.publisher;
+      const hasSamePath = sourcePath === (change.sourcePath ?? null);
+      return !(isOwnBundle && (hasSamePath || isUnedited));
+    });
   }
 
   private async mergeChange(

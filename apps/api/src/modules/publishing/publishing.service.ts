@@ -37,6 +37,7 @@ async function createRelease(
     publishedAt,
     publisher,
     kind: change.kind,
+    sourcePath: change.kind === 'bundle' ? change.sourcePath : undefined,
     summary: summarizeDifferences(differences, current, next, MAX_HISTORY_DIFFERENCES),
     changedRecordIds: differences.map(getDifferenceId),
     bundleText: nextText,

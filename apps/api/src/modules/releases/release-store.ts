@@ -6,7 +6,10 @@ import { Release } from './release.entity';
 
 const HISTORY_PAGE_SIZE = 20;
 
-export type ReleaseAuthorship = Pick<Release, 'publisher' | 'kind' | 'changedRecordIds'>;
+export type ReleaseAuthorship = Pick<
+  Release,
+  'publisher' | 'kind' | 'sourcePath' | 'changedRecordIds'
+>;
 
 /** Reads and writes releases. A transaction creates its own store around its entity manager. */
 @Injectable()
@@ -57,7 +60,13 @@ export class ReleaseStore {
   /** Oldest first. */
   listReleasesAfter(version: number): Promise<ReleaseAuthorship[]> {
     return this.manager.find(Release, {
-      select: { version: true, publisher: true, kind: true, changedRecordIds: true },
+      select: {
+        version: true,
+        publisher: true,
+        kind: true,
+        sourcePath: true,
+        changedRecordIds: true,
+      },
       where: { version: MoreThan(version) },
       order: { version: 'ASC' },
     });

@@ -17,6 +17,10 @@ export class Release {
   @Column('text')
   kind!: ContentChange['kind'];
 
+  /** The file or directory that a whole bundle was published from. */
+  @Column('text', { name: 'source_path', nullable: true })
+  sourcePath?: string | null;
+
   @Column('json')
   summary!: ChangeSummary;
 
