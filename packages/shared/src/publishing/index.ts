@@ -1,3 +1,4 @@
+export * from './changes/carry-over-notices';
 export * from './changes/content-diff';
 export * from './changes/media-references';
 export * from './changes/merge';

@@ -1,4 +1,4 @@
-import { getBundleIndex, type Bundle } from '../../bundle';
+import type { Bundle } from '../../bundle';
 import {
   TABLE_NAMES,
   type JsonRecord,
@@ -99,18 +99,4 @@ export function mergeBundle(proposed: Bundle, concurrentChanges: Difference[]): 
     content[part] = editPart(proposed, part, keptEdits);
   }
   return { content, conflicts };
-}
-
-/** Gives `target` the notices of `current`, as far as its network has their stations and lines. */
-export function carryOverNotices(target: Bundle, current: Bundle): Bundle {
-  const { stationsById, linesById } = getBundleIndex(target);
-  const notices = current.notices.flatMap((notice) => {
-    const stationIds = notice.stationIds.filter((id) => stationsById.has(id));
-    const lineId = linesById.get(notice.lineId ?? '')?.id;
-    const hasLostStations = stationIds.length === 0 && notice.stationIds.length > 0;
-    const isLineNotice = notice.kind === 'sectionClosed' || stationIds.length === 0;
-    if (hasLostStations || (isLineNotice && lineId !== notice.lineId)) return [];
-    return [{ ...notice, stationIds, lineId }];
-  });
-  return { ...target, notices };
 }

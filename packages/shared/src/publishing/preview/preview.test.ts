@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { carryOverNotices, createPreview } from '..';
+import { createPreview } from '..';
 import { createLargeBundleJson, createNotice, createStarterBundle } from '../../../testing';
 import { createPlanner } from '../../routing';
 
@@ -155,14 +155,5 @@ describe('warnings', () => {
 
   it('are absent for an ordinary price rise', () => {
     expect(previewChanges(editFirst('ticketTiers', { priceEGP: 12 })).warnings).toEqual([]);
-  });
-});
-
-describe('carryOverNotices', () => {
-  it('keeps a closure for the stations that the older network has', () => {
-    const notices = [createNotice('stationClosed', ['sadat', 'opened-later'])];
-    expect(carryOverNotices(bundle, { ...bundle, notices }).notices).toMatchObject([
-      { stationIds: ['sadat'] },
-    ]);
   });
 });
