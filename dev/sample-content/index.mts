@@ -4,8 +4,6 @@ import { createSampleCollections } from './collections.mjs';
 import { renderPictures } from './pictures/render.mjs';
 import { renderTenderFile } from './tender-pdf.mjs';
 
-export { createSampleCollections };
-
 /** Writes a complete content directory: the starter content, the samples and their media files. */
 export async function writeSampleContent(outputDirectory: string, now: Date): Promise<void> {
   const writeContentFile = (name: string, data: string | Uint8Array): Promise<void> =>

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '../support/fixtures';
 import { findLayoutProblems } from '../support/layout-problems';
-import { SAMPLE_PATHS } from '../support/screens';
+import { SAMPLE_PATHS, SECTION_PATHS } from '../support/screens';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -26,6 +26,7 @@ for (const { language, colorScheme, width, textScale, runsAxe } of VARIANTS) {
     test.slow();
     await page.setViewportSize({ width, height: 740 });
     await page.emulateMedia({ colorScheme });
+    await app.serveOutsidePages();
     await app.setPosition(30.039, 31.213);
     await app.open('/', { language, textScale });
     await expect(app.getByTestId('section-tile')).toHaveCount(17);
@@ -45,8 +46,10 @@ for (const { language, colorScheme, width, textScale, runsAxe } of VARIANTS) {
         .toEqual([]);
     }
 
+    const titles = new Set();
     for (const path of SAMPLE_PATHS) {
-      await app.restart(path);
+      await app.followLink(path);
+      titles.add(await page.getByRole('heading', { level: 1 }).textContent());
       await checkPage(path);
       for (const tab of (await page.getByRole('main').getByRole('tab').all()).slice(1)) {
         await tab.click();
@@ -61,6 +64,7 @@ for (const { language, colorScheme, width, textScale, runsAxe } of VARIANTS) {
           .click();
       }
     }
+    expect(titles.size).toBeGreaterThanOrEqual(SECTION_PATHS.length);
   });
 }
 
@@ -81,9 +85,9 @@ for (const path of ['/', '/trip?from=maadi&to=dokki', '/settings']) {
     await app.open(path);
     const tabBar = await page.getByRole('tablist').boundingBox();
     await page.mouse.move(180, 300);
-    await page.mouse.wheel(0, 10_000);
     await expect
       .poll(async () => {
+        await page.mouse.wheel(0, 10_000);
         const lastSection = await page.getByRole('group').last().boundingBox();
         return lastSection.y + lastSection.height;
       })

@@ -5,6 +5,7 @@ const TEXT = 'The escalator at Opera has stopped.';
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
 test.beforeEach(async ({ app, page }) => {
+  await app.serveOutsidePages();
   await app.open('/complaints');
   await page.getByLabel('Subject').fill('Escalator');
   await page.getByLabel('Text').fill(TEXT);

@@ -101,8 +101,9 @@ for (const [name, bundle] of Object.entries({
     await app.serveBundle(bundle);
     await app.setPosition(30.05, 31.24);
     await app.open('/');
+    await expect(app.getText('Where to?')).toBeVisible();
     for (const path of SPEC_ONLY_PATHS) {
-      await app.restart(path);
+      await app.followLink(path);
       for (const tab of [undefined, ...(await page.getByRole('main').getByRole('tab').all())]) {
         await tab?.click();
         await expect(page.locator('#root'), path).not.toContainText(

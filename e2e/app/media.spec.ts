@@ -56,6 +56,7 @@ test('a video opens in the embedded player', async ({ app, page }) => {
   }));
   await app.open('/media');
   await app.openTab('Videos');
+  await app.serveOutsidePages();
   await app.press(/^Tour/);
   await expect(page.locator('iframe')).toHaveAttribute(
     'src',

@@ -46,6 +46,35 @@ export class AppDriver {
     await expect(this.page.getByRole('heading').first()).toBeVisible();
   }
 
+  /** Follows a deep link in the running app, and waits until the screen is complete. */
+  async followLink(path: string) {
+    await this.page.evaluate((url) => {
+      history.pushState(null, '', url);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, path);
+    await this.waitUntilIdle();
+    await expect(this.page.getByRole('progressbar')).toHaveCount(0);
+    await this.waitUntilIdle();
+  }
+
+  async waitUntilIdle() {
+    await this.page.evaluate(async () => {
+      for (let frameCount = 0; frameCount < 3; frameCount += 1)
+        await new Promise(requestAnimationFrame);
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 }));
+    });
+  }
+
+  /** A local page answers for the portal and the video player. */
+  async serveOutsidePages() {
+    await this.page.route(/^https:/, (route) =>
+      route.fulfill({
+        contentType: 'text/html',
+        body: '<html lang="en"><title>Outside page</title>',
+      }),
+    );
+  }
+
   getText(text: string | RegExp): Locator {
     return this.page
       .locator('body > :not(#announcements)')
@@ -147,6 +176,8 @@ export class AppDriver {
         body: Buffer.from(await response.arrayBuffer()),
       });
     });
+    // A page that a route has served counts as public, and needs this to reach the loopback API.
+    await this.page.context().grantPermissions(['local-network-access']);
     await this.page.context().setOffline(isOn);
   }
 

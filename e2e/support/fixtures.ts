@@ -27,14 +27,7 @@ export const test = base.extend<{ app: AppDriver }, { previewUrl: string; shared
     { scope: 'worker' },
   ],
 
-  app: async ({ page, context, previewUrl, sharedApi }, use) => {
-    // A local page answers for the portal, the video player and the map app.
-    await context.route(/^https:/, (route) =>
-      route.fulfill({
-        contentType: 'text/html',
-        body: '<html lang="en"><title>Outside page</title><p>Outside page</p>',
-      }),
-    );
+  app: async ({ page, previewUrl, sharedApi }, use) => {
     const uncaughtErrors: string[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error.message));
     await use(new AppDriver(page, previewUrl, sharedApi.url));

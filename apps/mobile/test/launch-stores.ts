@@ -11,7 +11,7 @@ export function createBundleResponse(body: object | string) {
 }
 
 /** The device's services with a storage double and an unreachable server. */
-export function createTestServices(overrides = {}) {
+function createTestServices(overrides = {}) {
   const services = createDeviceServices('https://api.test');
   return {
     ...services,

@@ -24,7 +24,7 @@ import {
   ticketTierFields,
 } from './price-records';
 
-export const DEFAULT_TRANSFER_MINUTES = 5;
+const DEFAULT_TRANSFER_MINUTES = 5;
 
 /** The record fields of every collection in a bundle. */
 export const collectionFields = {
@@ -57,7 +57,7 @@ export type Collections = {
 export const COLLECTION_NAMES = Object.keys(collectionFields) as CollectionName[];
 
 /** Collections that a bundle may omit. `parseBundle` returns an empty array for each. */
-export const OPTIONAL_COLLECTION_NAMES: readonly CollectionName[] = [
+const OPTIONAL_COLLECTION_NAMES: readonly CollectionName[] = [
   'guides',
   'notices',
   'serviceHours',

@@ -34,7 +34,6 @@ export const guideFields = {
   ...defineBilingual('steps', optionalTextList),
   ...defineBilingual('body', field.optional(field.markdown)),
 };
-export type Guide = InferRecord<typeof guideFields>;
 
 const tenderFileFields = {
   id: field.id,

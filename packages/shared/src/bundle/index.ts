@@ -9,7 +9,7 @@ export * from './network';
 export type * from './network-records';
 export * from './parse-bundle';
 export { STANDARD_RIDER_CATEGORY } from './price-records';
-export type { Fine, Office, RiderCategory, SubscriptionPlan, TicketTier } from './price-records';
+export type { Fine, Office, SubscriptionPlan, TicketTier } from './price-records';
 export * from './problem';
 export * from './record-key';
 export { isPlainRecord, matchesFields } from './validate-fields';

@@ -110,4 +110,3 @@ export const schematicFields = {
     ),
   ),
 };
-export type Schematic = InferRecord<typeof schematicFields>;

@@ -7,7 +7,6 @@ export const riderCategoryFields = {
   id: field.id,
   ...defineBilingual('name', field.text),
 };
-export type RiderCategory = InferRecord<typeof riderCategoryFields>;
 
 export const ticketTierFields = {
   id: field.id,

@@ -110,12 +110,10 @@ function listRides(bundle) {
       .flatMap((run) => [run, [...run].reverse()])
       .flatMap((run) =>
         run.flatMap((_id, start) =>
-          run
-            .slice(start + 1)
-            .map((_next, offset) => ({
-              stationIds: run.slice(start, start + offset + 2),
-              towardId: run.at(-1),
-            })),
+          run.slice(start + 1).map((_next, offset) => ({
+            stationIds: run.slice(start, start + offset + 2),
+            towardId: run.at(-1),
+          })),
         ),
       )
       .map((ride) => ({
