@@ -1,5 +1,5 @@
 import type { FileService } from '@raseef/mobile/src/services/files';
-import axios from 'axios';
+import { create as createHttpClient } from 'axios';
 import { clear, del, get, set } from 'idb-keyval';
 import { saveBlob } from './save-blob';
 
@@ -11,7 +11,7 @@ export const browserFiles: FileService = {
   },
 
   async downloadFile({ url, localPath, sizeBytes, signal, onProgress }) {
-    const { data: blob } = await axios.get<Blob>(url, {
+    const { data: blob } = await createHttpClient().get<Blob>(url, {
       responseType: 'blob',
       signal,
       onDownloadProgress: ({ loaded }) => onProgress(loaded),

@@ -1,10 +1,13 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-/** Expo's defaults plus inline requires, so that a library is evaluated on first use, not at launch. */
+/**
+ * React Native's own transform defaults. Inline requires evaluate a library on first use instead of
+ * at launch, and Babel's import transform gives smaller bytecode than Expo's.
+ */
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
+    transform: { experimentalImportSupport: false, inlineRequires: true },
   });
   return config;
 }

@@ -3,6 +3,7 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
+import { Deferred } from '../components/ui/Deferred';
 import { didSucceed } from '../services/did-succeed';
 import type { Services } from '../services/services';
 import { startBackgroundTasks } from '../stores/background-tasks';
@@ -21,19 +22,25 @@ export function startApp(services: Services): void {
   // Created here, so that the router's modules are evaluated while storage and fonts load.
   const routerRoot = <ExpoRoot context={require.context('../../app')} />;
 
+  function BackgroundTasks(): null {
+    useEffect(() => startBackgroundTasks(services, stores), []);
+    return null;
+  }
+
   function App(): ReactElement | null {
     const [isReady, setIsReady] = useState(false);
     useEffect(() => void preparation.then(() => setIsReady(true)), []);
     useEffect(() => {
-      if (!isReady) return;
-      hideSplashScreen();
-      return startBackgroundTasks(services, stores);
+      if (isReady) hideSplashScreen();
     }, [isReady]);
 
     if (!isReady) return null;
     return (
       <AppProviders services={services} stores={stores}>
         {routerRoot}
+        <Deferred>
+          <BackgroundTasks />
+        </Deferred>
       </AppProviders>
     );
   }
