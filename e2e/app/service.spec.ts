@@ -38,6 +38,22 @@ test.describe('notices', () => {
     await expect(app.getText('28 min')).toBeVisible();
   });
 
+  test('directions do not count a closed station as a stop', async ({ app }) => {
+    await serveNotices(app, sadatClosure);
+    await app.open('/trip?from=saad-zaghloul&to=orabi', { now });
+    await expect(app.getAnnouncements()).toContainText(
+      'The train passes Sadat without stopping. Ride 2 stops and get off at Orabi.',
+    );
+  });
+
+  test('a closure that begins during a ride shows in the ride guide', async ({ app, page }) => {
+    await serveNotices(app, { ...sadatClosure, startsAt: '2027-01-20T12:05' });
+    await app.open('/trip?from=maadi&to=dokki', { now });
+    await app.press('Start trip');
+    await page.clock.fastForward('05:00');
+    await expect(page.getByRole('dialog')).toContainText('Sadat is closed');
+  });
+
   test('an open app learns of a closure within minutes', async ({ app, page }) => {
     await serveNotices(app);
     await app.open('/', { now });

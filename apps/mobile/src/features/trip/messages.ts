@@ -33,6 +33,10 @@ export const useTripText = createTranslationHook('trip', {
     en: 'Change at {{station}} to {{line}} towards {{termini}}.',
     ar: 'في محطة {{station}} بدّل إلى {{line}} في اتجاه {{termini}}.',
   },
+  passDirection: {
+    en: 'The train passes {{stations}} without stopping.',
+    ar: 'يمر القطار على {{stations}} بدون توقف.',
+  },
   rideDirection: {
     en: {
       one: 'Get off at the next stop, {{station}}.',

@@ -1,4 +1,10 @@
-import { getItemAt, roundToMinutes, type RideProgress, type RideStop } from '@raseef/shared';
+import {
+  findTripNotices,
+  getItemAt,
+  roundToMinutes,
+  type RideProgress,
+  type RideStop,
+} from '@raseef/shared';
 import BellRingIcon from 'lucide-react-native/icons/bell-ring';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import FootprintsIcon from 'lucide-react-native/icons/footprints';
@@ -6,6 +12,7 @@ import TrainFrontIcon from 'lucide-react-native/icons/train-front';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LineBadge } from '../../../components/metro/LineBadge';
+import { NoticeCard } from '../../../components/metro/NoticeCard';
 import { useNetwork } from '../../../components/metro/use-network';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
@@ -15,6 +22,7 @@ import { layoutStyles, Row } from '../../../components/ui/Layout';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Sheet } from '../../../components/ui/Sheet';
 import { useUnitText } from '../../../i18n/unit-messages';
+import { useBundle, useServiceState } from '../../../stores/hooks';
 import { useRideText } from '../messages';
 import { RideStopList } from './RideStopList';
 
@@ -46,6 +54,8 @@ export function RideSheet({
   const tUnit = useUnitText();
   const { getStationName } = useNetwork();
   const { phase, stopIndex, remainingStopCount, remainingMs } = progress;
+  const legs = [...new Set(stops.slice(stopIndex).map((stop) => stop.leg))];
+  const notices = findTripNotices(useBundle(), legs, useServiceState().activeNotices);
   const { labelKey, stopOffset, tone, icon } = PHASES[phase];
 
   return (
@@ -86,6 +96,9 @@ export function RideSheet({
         )}
         <Callout tone={tone} icon={icon} title={instruction} />
       </Card>
+      {notices.map((notice) => (
+        <NoticeCard key={notice.id} notice={notice} />
+      ))}
       <AppText variant="caption" colour="textMuted">
         {t('estimate')}
       </AppText>

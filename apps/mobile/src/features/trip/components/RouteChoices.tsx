@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { RowGroup } from '../../../components/ui/Card';
 import { RadioRow } from '../../../components/ui/RadioRow';
 import { useUnitText } from '../../../i18n/unit-messages';
-import { useDirections } from '../hooks/use-directions';
+import { useChangesLabel } from '../hooks/use-directions';
 import { useTripText } from '../messages';
 
 interface RouteChoicesProps {
@@ -21,7 +21,7 @@ export function RouteChoices({
 }: RouteChoicesProps): ReactElement {
   const t = useTripText();
   const tUnit = useUnitText();
-  const { describeChanges } = useDirections();
+  const describeChanges = useChangesLabel();
 
   function describeAdvantages(trip: Trip): string {
     const advantages = [

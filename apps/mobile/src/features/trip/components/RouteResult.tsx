@@ -30,7 +30,7 @@ interface RouteResultProps extends SubstituteStationsProps {
 export function RouteResult({ advice, request, onEndsChange }: RouteResultProps): ReactElement {
   const t = useTripText();
   const bundle = useBundle();
-  const { describeTrip } = useDirections();
+  const { activeNotices, closedStationIds } = getServiceState(bundle, request.at);
   const [selectedRoute, setSelectedRoute] = useState<string>();
   const isStepFree = advice.stepFree?.isConfirmed;
 
@@ -47,10 +47,10 @@ export function RouteResult({ advice, request, onEndsChange }: RouteResultProps)
     () => getTripTiming(bundle, trip.legs, request.at),
     [bundle, trip, request.at],
   );
-  const { activeNotices } = getServiceState(bundle, request.at);
+  const directions = useDirections(closedStationIds).describeTrip(trip);
   const notices =
     trip === advice.trip ? advice.notices : findTripNotices(bundle, trip.legs, activeNotices);
-  useAnnouncement(describeTrip(trip));
+  useAnnouncement(directions);
 
   return (
     <Column role="region" aria-label={t('result')}>
@@ -78,11 +78,13 @@ export function RouteResult({ advice, request, onEndsChange }: RouteResultProps)
         />
       )}
       <Deferred>
-        <TripTimeline
-          legs={trip.legs}
-          closedStationIds={getServiceState(bundle, request.at).closedStationIds}
+        <TripTimeline legs={trip.legs} closedStationIds={closedStationIds} />
+        <TripActions
+          trip={trip}
+          originId={request.originId}
+          destId={request.destId}
+          directions={directions}
         />
-        <TripActions trip={trip} originId={request.originId} destId={request.destId} />
       </Deferred>
     </Column>
   );

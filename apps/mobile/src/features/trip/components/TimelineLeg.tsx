@@ -27,7 +27,7 @@ export function TimelineLeg({ leg, legIndex, closedStationIds }: TimelineLegProp
   const tUnit = useUnitText();
   const styles = useStyles();
   const { getStationName, getLineName, formatTermini } = useNetwork();
-  const { describeLeg } = useDirections();
+  const { countStops, describeLeg } = useDirections(closedStationIds);
   const { colour } = getLine(useBundle(), leg.lineId);
   const boardingId = getItemAt(leg.stationIds, 0);
   const alightingId = getItemAt(leg.stationIds, -1);
@@ -51,7 +51,7 @@ export function TimelineLeg({ leg, legIndex, closedStationIds }: TimelineLegProp
             <AppText
               variant="caption"
               colour="textMuted"
-            >{`${getLineName(leg.lineId)} · ${tUnit('stops', { count: leg.stationIds.length - 1 })}`}</AppText>
+            >{`${getLineName(leg.lineId)} · ${tUnit('stops', { count: countStops(leg) })}`}</AppText>
           </View>
         </Touchable>
         {leg.stationIds.length > 2 && (

@@ -17,27 +17,31 @@ import { useServices } from '../../../services/services';
 import { useBundle } from '../../../stores/hooks';
 import { ServiceStatusRow } from '../../notices';
 import { SaveTripButton } from '../../saved-trips';
-import { useDirections } from '../hooks/use-directions';
 import { useTripText } from '../messages';
 
 interface TripActionsProps {
   trip: Trip;
   originId: string;
   destId: string;
+  directions: string;
 }
 
-export function TripActions({ trip, originId, destId }: TripActionsProps): ReactElement {
+export function TripActions({
+  trip,
+  originId,
+  destId,
+  directions,
+}: TripActionsProps): ReactElement {
   const t = useTripText();
   const tCommon = useCommonText();
   const bundle = useBundle();
   const { handoff } = useServices();
   const { openLink, copyText } = useHandoff();
   const { formatTripEnds } = useNetwork();
-  const { describeTrip } = useDirections();
 
   async function shareDirections(): Promise<void> {
-    const directions = `${formatTripEnds({ originId, destId })}\n${describeTrip(trip)}`;
-    if (!(await handoff.shareText(directions))) await copyText(directions);
+    const text = `${formatTripEnds({ originId, destId })}\n${directions}`;
+    if (!(await handoff.shareText(text))) await copyText(text);
   }
 
   return (

@@ -30,10 +30,9 @@ export function RerouteCallout({ trip, usualTrip }: { trip: Trip; usualTrip: Tri
   const { formatStationList } = useNetwork();
   const compareDurations = useDurationComparison();
   const sentences = [compareDurations(trip, usualTrip)];
-  if (trip.legs.length > 1) {
-    sentences.unshift(
-      t('reroutedChange', { stations: formatStationList(getChangeStationIds(trip.legs)) }),
-    );
+  const changeIds = getChangeStationIds(trip.legs);
+  if (changeIds.some((id) => !getChangeStationIds(usualTrip.legs).includes(id))) {
+    sentences.unshift(t('reroutedChange', { stations: formatStationList(changeIds) }));
   }
   return (
     <Callout

@@ -24,7 +24,7 @@ import { useBundle, useRiderCategory } from '../../../stores/hooks';
 import { radii, spacing } from '../../../theme/tokens';
 import { useStartRide } from '../../ride';
 import { useAdviceText } from '../advice-messages';
-import { useDirections } from '../hooks/use-directions';
+import { useChangesLabel } from '../hooks/use-directions';
 import { useTripText } from '../messages';
 
 interface TripSummaryProps {
@@ -43,7 +43,7 @@ export function TripSummary({
   const tUnit = useUnitText();
   const bundle = useBundle();
   const { formatMoney } = useFormatters();
-  const { describeChanges } = useDirections();
+  const describeChanges = useChangesLabel();
   const category = useRiderCategory();
   const getCategoryName = useCategoryName();
   const startRide = useStartRide();
