@@ -33,8 +33,8 @@ export function RootLayout(): ReactElement {
         ) : (
           <FirstLaunchScreen />
         )}
-        <FailedLinkSheet />
         <Deferred>
+          <FailedLinkSheet />
           <ToastHost />
         </Deferred>
       </DirectionScope>

@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { Deferred } from '../components/ui/Deferred';
 import { RideGuide } from '../features/ride';
 import { LocaleContext, useLocale } from '../i18n/locale';
 import { ThemeContext, useTheme } from '../theme/theme';
@@ -28,7 +29,9 @@ export function TabsLayout(): ReactElement {
         screenLayout={({ children }) => <TabScope>{children}</TabScope>}
         tabBar={(props) => <TabBar {...props} />}
       />
-      <RideGuide />
+      <Deferred>
+        <RideGuide />
+      </Deferred>
     </>
   );
 }

@@ -8,6 +8,7 @@ import { GuideList } from '../../../components/content/GuideList';
 import { StationPlaceCard } from '../../../components/metro/StationPlaceCard';
 import { AppText } from '../../../components/ui/AppText';
 import { Callout } from '../../../components/ui/Callout';
+import { Deferred } from '../../../components/ui/Deferred';
 import { ItemList } from '../../../components/ui/ItemList';
 import { Column } from '../../../components/ui/Layout';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
@@ -32,7 +33,9 @@ function BusinessScreen({ kind, icon }: { kind: TenantKind; icon: LucideIcon }):
             <GuideList topic={kind} icon={icon} />
             {contacts.length > 0 && (
               <Section title={t('contact')}>
-                <ChannelList channels={contacts} />
+                <Deferred>
+                  <ChannelList channels={contacts} />
+                </Deferred>
               </Section>
             )}
             <AppText variant="section" headingLevel={2}>

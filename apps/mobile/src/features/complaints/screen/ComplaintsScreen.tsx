@@ -7,6 +7,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
 import { ChipGroup } from '../../../components/ui/ChipGroup';
+import { Deferred } from '../../../components/ui/Deferred';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Screen } from '../../../components/ui/Screen';
 import { Section } from '../../../components/ui/Section';
@@ -93,7 +94,9 @@ export function ComplaintsScreen(): ReactElement {
       <DraftList onOpen={handleOpen} onDeleted={({ id }) => id === draft.id && openDraft()} />
       {hotlines.length > 0 && (
         <Section title={t('hotline')}>
-          <ChannelList channels={hotlines} />
+          <Deferred>
+            <ChannelList channels={hotlines} />
+          </Deferred>
         </Section>
       )}
     </Screen>

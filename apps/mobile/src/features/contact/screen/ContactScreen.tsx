@@ -5,6 +5,7 @@ import PhoneIcon from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { ChannelList } from '../../../components/content/ChannelList';
 import { Button } from '../../../components/ui/Button';
+import { useHasPainted } from '../../../components/ui/Deferred';
 import { NothingPublished } from '../../../components/ui/EmptyState';
 import { Screen } from '../../../components/ui/Screen';
 import { Section } from '../../../components/ui/Section';
@@ -17,10 +18,12 @@ export function ContactScreen(): ReactElement {
   const tSection = useSectionText();
   const { channels } = useBundle();
   const channelsByAudience = groupItems(channels, (channel) => channel.audience ?? 'passengers');
+  // The first group fills the screen.
+  const groups = [...channelsByAudience].slice(0, useHasPainted() ? undefined : 1);
   return (
     <Screen title={tSection('contact')}>
       {channels.length === 0 && <NothingPublished icon={PhoneIcon} />}
-      {[...channelsByAudience].map(([audience, audienceChannels]) => (
+      {groups.map(([audience, audienceChannels]) => (
         <Section key={audience} title={t(audience)}>
           <ChannelList channels={audienceChannels} />
         </Section>

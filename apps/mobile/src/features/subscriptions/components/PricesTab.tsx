@@ -17,6 +17,7 @@ import { useMetroText } from '../../../components/metro/messages';
 import { RiderCategoryRow, useCategoryName } from '../../../components/metro/RiderCategoryRow';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
+import { Deferred } from '../../../components/ui/Deferred';
 import { NothingPublished } from '../../../components/ui/EmptyState';
 import { Column } from '../../../components/ui/Layout';
 import { ListRow } from '../../../components/ui/ListRow';
@@ -43,24 +44,26 @@ export function PricesTab(): ReactElement {
       </Card>
       {tiers.length > 0 && <TicketTable tiers={tiers} category={category} />}
       {plansByCategory.size > 0 && (
-        <Section title={t('plans')}>
-          {!ownPlans && category !== STANDARD_RIDER_CATEGORY && (
-            <AppText variant="caption" colour="textMuted">
-              {t('noOwnPlans')}
-            </AppText>
-          )}
-          {(ownPlans ? [ownPlans] : [...plansByCategory.values()]).map((plans) => (
-            <PlanTable key={getItemAt(plans, 0).id} plans={plans} />
-          ))}
-          <Card isFlush>
-            <ListRow
-              icon={LayersIcon}
-              title={t('countZones')}
-              subtitle={t('countZonesHint')}
-              onPress={() => router.push('/zones')}
-            />
-          </Card>
-        </Section>
+        <Deferred>
+          <Section title={t('plans')}>
+            {!ownPlans && category !== STANDARD_RIDER_CATEGORY && (
+              <AppText variant="caption" colour="textMuted">
+                {t('noOwnPlans')}
+              </AppText>
+            )}
+            {(ownPlans ? [ownPlans] : [...plansByCategory.values()]).map((plans) => (
+              <PlanTable key={getItemAt(plans, 0).id} plans={plans} />
+            ))}
+            <Card isFlush>
+              <ListRow
+                icon={LayersIcon}
+                title={t('countZones')}
+                subtitle={t('countZonesHint')}
+                onPress={() => router.push('/zones')}
+              />
+            </Card>
+          </Section>
+        </Deferred>
       )}
     </Column>
   );
