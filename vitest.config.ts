@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  test: { projects: ['{packages/*,apps/*,dev}/vitest.config.{ts,mts}'] },
+  test: { maxWorkers: 2, projects: ['{packages/*,apps/*,dev}/vitest.config.{ts,mts}'] },
 });

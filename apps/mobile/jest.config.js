@@ -27,6 +27,7 @@ function createProject(platform, testDirectories) {
 
 module.exports = {
   testTimeout: 180_000,
+  maxWorkers: 2,
   // Stores and models have no platform code, so they run on one preset.
   projects: [
     createProject('android', ['src']),

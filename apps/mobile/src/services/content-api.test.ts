@@ -76,7 +76,7 @@ describe('the timeout', () => {
   function startRequest() {
     jest.useFakeTimers();
     const adapter = jest.fn(() => new Promise(() => {}));
-    jest.replaceProperty(axios.defaults, 'adapter', adapter);
+    jest.replaceProperty(axios.defaults, 'adapter', [adapter]);
     void createContentApi('https://api.test').getBundle();
     return adapter.mock.calls[0][0];
   }

@@ -100,7 +100,7 @@ it('renders every screen with each mutated bundle that parseBundle accepts', asy
     notices: [createNotice('elevatorOut', ['s2'], { lineId: 'l1' })],
   };
   const bundles = fc
-    .sample(createMutationArbitrary(json), { seed: 1, numRuns: 80 })
+    .sample(createMutationArbitrary(json), { seed: 1, numRuns: 100 })
     .flatMap((mutatedJson) => parseBundle(mutatedJson).bundle ?? []);
   const stores = await renderApp('/', { bundle: json, location, ProviderMap: undefined });
   const paths = [
