@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 
 /**
@@ -9,6 +10,8 @@ function createMetroConfig(projectRoot) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: false, inlineRequires: true },
   });
+  // Metro would use only one core of a two-core machine.
+  config.maxWorkers = Math.max(config.maxWorkers, Math.min(2, availableParallelism()));
   return config;
 }
 

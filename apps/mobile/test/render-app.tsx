@@ -3,6 +3,11 @@ import { act, renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '../src/shell/AppProviders';
 import { launchStores } from './launch-stores';
 
+/** Lets content that waits for the first frame render. */
+export function advanceFrame() {
+  return act(() => jest.advanceTimersByTimeAsync(20));
+}
+
 /** Renders the whole app at `initialUrl`, with `bundle` already downloaded. */
 export async function renderApp(
   initialUrl: string,
@@ -23,6 +28,6 @@ export async function renderApp(
       </AppProviders>
     ),
   });
-  await act(async () => {});
+  await advanceFrame();
   return stores;
 }

@@ -8,7 +8,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import fc from 'fast-check';
 import { RefreshControl } from 'react-native';
-import { renderApp } from '../../test/render-app';
+import { advanceFrame, renderApp } from '../../test/render-app';
 import { deviceFeedback } from '../services/feedback';
 
 const CRASH_TITLE = 'This screen could not be shown';
@@ -125,6 +125,7 @@ it('renders every screen with each mutated bundle that parseBundle accepts', asy
 
   for (const path of paths) {
     await act(async () => router.replace(path));
+    await advanceFrame();
     for (const bundle of bundles) {
       act(() => stores.content.setState({ bundle }));
       expect([path, screen.queryByText(CRASH_TITLE)]).toEqual([path, null]);
