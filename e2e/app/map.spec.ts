@@ -191,9 +191,15 @@ test('the list gives each line and branch station by station', async ({ app, pag
 });
 
 test('the map opens for the first time while offline', async ({ app, page, context }) => {
+  const pendingRequests = new Set();
+  page.on('request', (request) => pendingRequests.add(request));
+  page.on('requestfinished', (request) => pendingRequests.delete(request));
+  page.on('requestfailed', (request) => pendingRequests.delete(request));
   const preloaded = page.waitForResponse('**/canvaskit.wasm');
   await app.open('/');
-  await (await preloaded).finished();
+  await expect(app.getText('Where to?')).toBeVisible();
+  await preloaded;
+  await expect.poll(() => pendingRequests.size).toBe(0);
   await context.setOffline(true);
   await app.openTab('Map');
   await expect(app.getButton('Zoom in')).toBeVisible();
