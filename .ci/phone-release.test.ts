@@ -14,7 +14,8 @@ describe('the production bundles', () => {
 
   before(() => {
     bundles.android = exportPhoneBundle('android');
-    bundles.ios = exportPhoneBundle('ios');
+    // Only its module list is checked, so it need not be compiled.
+    bundles.ios = exportPhoneBundle('ios', ['--no-bytecode', '--no-minify']);
   });
 
   for (const platform of ['android', 'ios']) {
@@ -31,8 +32,8 @@ describe('the production bundles', () => {
   }
 
   it('keep the Android bytecode within its budget', (context) => {
-    context.diagnostic(`${bundles.android.bytecodeBytes} bytes`);
-    assert.ok(bundles.android.bytecodeBytes <= MAX_ANDROID_BYTECODE_BYTES);
+    context.diagnostic(`${bundles.android.sizeBytes} bytes`);
+    assert.ok(bundles.android.sizeBytes <= MAX_ANDROID_BYTECODE_BYTES);
   });
 
   for (const apiUrl of ['', 'http://api.example.org']) {

@@ -6,22 +6,29 @@ import { getRepositoryPath } from './paths.mjs';
 export const MAX_ANDROID_BYTECODE_BYTES = 5_500_000;
 
 export interface PhoneBundle {
-  bytecodeBytes: number;
+  sizeBytes: number;
   /** Every module in the bundle, relative to the repository. */
   modulePaths: string[];
 }
 
 /** Exports the production bundle of one platform, which needs no native SDK. */
-export function exportPhoneBundle(platform: 'android' | 'ios'): PhoneBundle {
+export function exportPhoneBundle(
+  platform: 'android' | 'ios',
+  extraArguments: string[] = [],
+): PhoneBundle {
   const projectDirectory = getRepositoryPath('apps/mobile');
-  runExpo(projectDirectory, ['export', '--platform', platform, '--source-maps'], {
-    EXPO_PUBLIC_API_URL: 'https://api.example.org',
-  });
+  runExpo(
+    projectDirectory,
+    ['export', '--platform', platform, '--source-maps', ...extraArguments],
+    {
+      EXPO_PUBLIC_API_URL: 'https://api.example.org',
+    },
+  );
   const bundleDirectory = path.join(projectDirectory, 'dist/_expo/static/js', platform);
-  const bytecodeName = readdirSync(bundleDirectory).find((name) => name.endsWith('.hbc'));
-  const bytecodePath = path.join(bundleDirectory, bytecodeName ?? '');
-  const sourceMap = JSON.parse(readFileSync(`${bytecodePath}.map`, 'utf8')) as {
+  const bundleName = readdirSync(bundleDirectory).find((name) => !name.endsWith('.map'));
+  const bundlePath = path.join(bundleDirectory, bundleName ?? '');
+  const sourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
     sources: string[];
   };
-  return { bytecodeBytes: statSync(bytecodePath).size, modulePaths: sourceMap.sources };
+  return { sizeBytes: statSync(bundlePath).size, modulePaths: sourceMap.sources };
 }

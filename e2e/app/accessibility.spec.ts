@@ -36,6 +36,7 @@ for (const { language, colorScheme, width, textScale, runsAxe } of VARIANTS) {
       if (!runsAxe) return;
       const { violations } = await new AxeBuilder({ page })
         .setLegacyMode()
+        .options({ resultTypes: ['violations'] })
         .withTags(WCAG_TAGS)
         .analyze();
       expect
