@@ -3,7 +3,7 @@ import { FONT_ASSETS } from '@raseef/mobile/src/theme/fonts';
 
 const CANVAS_KIT_URL = '/canvaskit.wasm';
 /** Leaves the launch to the first screen. */
-const PRELOAD_DELAY_MS = 500;
+const PRELOAD_DELAY_MS = 2500;
 
 function importSkiaLoader(): Promise<typeof import('@shopify/react-native-skia/lib/module/web')> {
   return import('@shopify/react-native-skia/lib/module/web');

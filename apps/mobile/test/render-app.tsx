@@ -1,5 +1,5 @@
 import { createStarterBundleJson } from '@raseef/shared/testing';
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { AppProviders } from '../src/shell/AppProviders';
 import { launchStores } from './launch-stores';
 
@@ -30,4 +30,8 @@ export async function renderApp(
   });
   await advanceFrame();
   return stores;
+}
+
+export async function pressButton(name) {
+  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
