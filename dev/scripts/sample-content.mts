@@ -12,7 +12,7 @@ export async function publishSampleContent(
   const directory = await mkdtemp(path.join(tmpdir(), 'raseef-sample-'));
   try {
     await writeSampleContent(directory, new Date());
-    const commandArguments = ['publish', directory, '--as', 'Developer'];
+    const commandArguments = ['publish', directory, '--replace', '--as', 'Developer'];
     const result = await runContentCommand(commandArguments, databaseUrl, variant);
     if (result.exitCode !== 0) throw new Error(result.output);
   } finally {

@@ -107,6 +107,13 @@ describe('publish', () => {
     expect((await editor.request('content')).body.fines).toEqual(bundle.fines);
   });
 
+  it('discards a colleague’s changes with --replace', async () => {
+    const { databaseUrl, colleague } = await startServer();
+    await colleague.putRecord('articles', ARTICLE);
+    await createWorkspace(databaseUrl).runCommand('publish', 'content', '--replace');
+    expect((await colleague.request('content')).body.articles).not.toContainEqual(ARTICLE);
+  });
+
   it('takes one table as CSV', async () => {
     const { databaseUrl, editor } = await startServer();
     const { runCommand, writeFile } = createWorkspace(databaseUrl);
@@ -172,6 +179,16 @@ describe('daily work', () => {
     expect(await runCommand('put', 'notices', 'notice.json')).toContain(
       'endAt: This field is not part',
     );
+  });
+
+  it('refuses a record without a version that would replace a colleague’s', async () => {
+    const { databaseUrl, colleague } = await startServer();
+    const { runCommand, writeFile } = createWorkspace(databaseUrl);
+    await colleague.putRecord('articles', ARTICLE);
+    writeFile('article.json', { ...ARTICLE, title: 'Another title' });
+    await expect(runCommand('put', 'articles', 'article.json')).rejects.toMatchObject({
+      code: 'conflict',
+    });
   });
 
   it('adds a tender with its file', async () => {

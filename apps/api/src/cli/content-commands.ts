@@ -25,10 +25,15 @@ import {
   submitChange,
   useServices,
   type PublishOptions,
+  type Services,
 } from './services';
 import { findUnknownFields } from './unknown-fields';
 
 const TABLES_FILE_NAME = /\.(?:xls\w?|ods|[ct]sv|txt)$/i;
+
+interface SourceOptions extends PublishOptions {
+  replace?: boolean;
+}
 
 function getSourceKind(sourcePath: string): 'directory' | 'tables' | 'json' {
   const stats = statSync(sourcePath, { throwIfNoEntry: false });
@@ -49,23 +54,44 @@ async function loadBundle(
   return { bundle: validateContent(content, problems), baseVersion: findExportedVersion(written) };
 }
 
-function publishSource(userPath: string, options: PublishOptions): Promise<void> {
-  const sourcePath = resolveUserPath(userPath);
-  const isTables = getSourceKind(sourcePath) === 'tables';
-  return useServices(async (services) => {
-    if (isTables) {
-      assertWithinLimit('workbook', statSync(sourcePath).size);
-      const bytes = await readFile(sourcePath);
-      const { change, preview } = await services
-        .get(TablesService)
-        .reviewFile(bytes, path.basename(sourcePath), getPublisherName(options));
-      return submitChange(services, options, change, preview);
-    }
-    const source = await loadBundle(sourcePath, (filePath, role) =>
-      services.get(MediaStore).storeFile(filePath, role),
+async function publishTables(
+  services: Services,
+  sourcePath: string,
+  options: SourceOptions,
+): Promise<void> {
+  if (options.replace) throw new Error('--replace takes a content directory or a bundle’s JSON.');
+  assertWithinLimit('workbook', statSync(sourcePath).size);
+  const bytes = await readFile(sourcePath);
+  const { change, preview } = await services
+    .get(TablesService)
+    .reviewFile(bytes, path.basename(sourcePath), getPublisherName(options));
+  return submitChange(services, options, change, preview);
+}
+
+async function publishBundle(
+  services: Services,
+  sourcePath: string,
+  options: SourceOptions,
+): Promise<void> {
+  const releases = services.get(ReleaseStore);
+  const [latestVersion] = await releases.listLatestVersions(1);
+  const source = await loadBundle(sourcePath, (filePath, role) =>
+    services.get(MediaStore).storeFile(filePath, role),
+  );
+  const baseVersion = options.replace ? latestVersion : source.baseVersion;
+  if (latestVersion !== undefined && !(await releases.findBundle(baseVersion))) {
+    console.log(
+      'This was not exported from this server, so it cannot undo a colleague’s changes. ' +
+        'To discard them, add --replace.',
     );
-    return submitChange(services, options, { kind: 'bundle', sourcePath, ...source });
-  });
+  }
+  return submitChange(services, options, { kind: 'bundle', sourcePath, ...source, baseVersion });
+}
+
+function publishSource(userPath: string, options: SourceOptions): Promise<void> {
+  const sourcePath = resolveUserPath(userPath);
+  const publish = getSourceKind(sourcePath) === 'tables' ? publishTables : publishBundle;
+  return useServices((services) => publish(services, sourcePath, options));
 }
 
 async function checkSource(userPath: string): Promise<void> {
@@ -107,9 +133,9 @@ export function addContentCommands(program: Command): void {
     .command('preview <path>')
     .description('show what publishing it would change')
     .action((userPath: string) => publishSource(userPath, { dryRun: true }));
-  addPublishingCommand(program, 'publish <path>', 'publish it as a new release').action(
-    publishSource,
-  );
+  addPublishingCommand(program, 'publish <path>', 'publish it as a new release')
+    .option('--replace', 'replace all content, including notices and colleagues’ changes')
+    .action(publishSource);
   program
     .command('export <path>')
     .description('write the newest release as .json, as .xlsx, or else as a content directory')

@@ -28,7 +28,7 @@ import {
 } from './services';
 import { findUnknownFields } from './unknown-fields';
 
-type RecordEdit = Pick<RecordChange, 'collection' | 'key' | 'record'> & { baseVersion?: number };
+type RecordEdit = Omit<RecordChange, 'kind'>;
 
 export function getRecord<Name extends CollectionName>(
   bundle: Bundle,
@@ -41,15 +41,19 @@ export function getRecord<Name extends CollectionName>(
   return record as CollectionRecord<Name>;
 }
 
-/** Submits the edit that `createEdit` makes to the newest release. */
+/** Submits the edit that `createEdit` makes. Its base is the newest release, unless it sets one. */
 export function submitRecordEdit(
   options: PublishOptions,
   createEdit: (bundle: Bundle, services: Services) => RecordEdit | Promise<RecordEdit>,
 ): Promise<void> {
   return useServices(async (services) => {
     const bundle = await services.get(ReleaseStore).getLatestBundle();
-    const { baseVersion = bundle.bundleVersion, ...edit } = await createEdit(bundle, services);
-    await submitChange(services, options, { kind: 'record', baseVersion, ...edit });
+    const edit = await createEdit(bundle, services);
+    await submitChange(services, options, {
+      kind: 'record',
+      baseVersion: bundle.bundleVersion,
+      ...edit,
+    });
   });
 }
 

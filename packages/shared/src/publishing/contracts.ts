@@ -26,7 +26,7 @@ export type Tables = Partial<Record<TableName, JsonRecord[]>>;
 /** Adds or replaces one record, or removes it when `record` is null. */
 export interface RecordChange {
   kind: 'record';
-  baseVersion: number;
+  baseVersion?: number;
   collection: CollectionName;
   key: string;
   record: JsonRecord | null;
@@ -38,7 +38,7 @@ export interface TablesChange {
   tables: Tables;
 }
 
-/** `baseVersion` is the release that the editor began from. */
+/** `baseVersion` is the release that the editor began from, if it is known. */
 export type ContentChange =
   | RecordChange
   | TablesChange

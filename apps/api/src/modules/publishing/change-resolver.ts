@@ -83,11 +83,12 @@ export class ChangeResolver {
   }
 
   private async getBase(current: Bundle): Promise<Bundle> {
-    const { kind, baseVersion = current.bundleVersion } = this.change;
+    const { kind, baseVersion } = this.change;
     if (baseVersion === current.bundleVersion) return current;
-    // A hand-written bundle, or one from another server, has a version that means nothing here.
-    if (kind === 'bundle') return (await this.releases.findBundle(baseVersion)) ?? current;
-    return this.releases.getBundle(baseVersion);
+    if (kind === 'restore' && baseVersion === undefined) return current;
+    if (kind !== 'bundle' && baseVersion !== undefined) return this.releases.getBundle(baseVersion);
+    // Content that was written by hand, or exported from another server, may predate every change.
+    return (await this.releases.findBundle(baseVersion)) ?? this.releases.getFirstBundle();
   }
 
   /** Who last changed each record since `base`. */
@@ -101,12 +102,16 @@ export class ChangeResolver {
   }
 
   /**
-   * An export supersedes its publisher's bundles from the same path, or from any path if it is
-   * unedited. Any other may come from a colleague who shares the publisher's account.
+   * Content that names no release supersedes all its publisher's changes. An export supersedes its
+   * publisher's bundles from the same path, or from any path if it is unedited: any other may come
+   * from a colleague who shares the publisher's account.
    */
   private async listConcurrentReleases(base: Bundle): Promise<ReleaseAuthorship[]> {
     const { change } = this;
     const releases = await this.releases.listReleasesAfter(base.bundleVersion);
+    if (change.baseVersion !== base.bundleVersion) {
+      return releases.filter(({ publisher }) => publisher !== this.publisher);
+    }
     if (change.kind !== 'bundle' || releases.length === 0) return releases;
 
     const isUnedited = diffContent(base, await this.validateWithMedia(change.bundle)).length === 0;
@@ -134,11 +139,14 @@ export class ChangeResolver {
       }
       case 'bundle': {
         const proposed = await this.validateWithMedia(change.bundle);
-        // Content that was not exported from here cannot have meant to end today's notices.
         const isExport = change.baseVersion === base.bundleVersion;
-        const shouldKeepNotices = !isExport && proposed.notices.length === 0;
-        const content = shouldKeepNotices ? carryOverNotices(proposed, current) : proposed;
-        return mergeBundle(content, concurrentChanges);
+        if (isExport || proposed.notices.length > 0)
+          return mergeBundle(proposed, concurrentChanges);
+        // Content that was not exported from here cannot have meant to end today's notices.
+        return mergeBundle(
+          carryOverNotices(proposed, current),
+          concurrentChanges.filter(({ part }) => part !== 'notices'),
+        );
       }
     }
   }

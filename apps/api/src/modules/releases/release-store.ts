@@ -8,7 +8,7 @@ const HISTORY_PAGE_SIZE = 20;
 
 export type ReleaseAuthorship = Pick<
   Release,
-  'publisher' | 'kind' | 'sourcePath' | 'changedRecordIds'
+  'version' | 'publisher' | 'kind' | 'sourcePath' | 'changedRecordIds'
 >;
 
 /** Reads and writes releases. A transaction creates its own store around its entity manager. */
@@ -55,6 +55,10 @@ export class ReleaseStore {
     const bundle = await this.findLatestBundle();
     if (!bundle) throw new PublishingError('noContent');
     return bundle;
+  }
+
+  async getFirstBundle(): Promise<Bundle> {
+    return this.getBundle((await this.manager.minimum(Release, 'version')) ?? 0);
   }
 
   /** Oldest first. */

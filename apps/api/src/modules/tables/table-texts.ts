@@ -64,8 +64,8 @@ export const TABLE_TEXTS = {
     ar: 'ضاعت الحروف العربية عند حفظ الملف. احفظ الأصل بصيغة xlsx أو CSV UTF-8.',
   },
   unknownBase: {
-    en: 'The file does not say which release it began from. Check that it undoes no recent change by a colleague.',
-    ar: 'لا يذكر الملف الإصدار الذي بدأ منه. تأكد أنه لا يلغي تعديلًا حديثًا لأحد الزملاء.',
+    en: 'The file does not say which release it began from, and it does not hold these changes.',
+    ar: 'لا يذكر الملف الإصدار الذي بدأ منه، ولا تظهر فيه هذه التعديلات.',
   },
 } satisfies Record<string, LocalizedText>;
 

@@ -14,6 +14,7 @@ import {
 import { PublishingService } from '../publishing/publishing.service';
 import { ReleaseStore } from '../releases/release-store';
 import type { Sheet } from './columns';
+import { inferBase } from './infer-base';
 import { readCsv } from './read-csv';
 import { readTables } from './read-tables';
 import { readWorkbook } from './read-workbook';
@@ -47,9 +48,9 @@ export class TablesService {
     const sheets = await readSheets(bytes, fileName);
     const downloaded = await this.releases.findBundle(findBaseVersion(sheets, fileName));
     const latest = await this.releases.getLatestBundle();
-    const base = downloaded ?? latest;
+    const readTablesOver = (bundle: Bundle): Tables => readTables(sheets, bundle).tables;
+    const base = downloaded ?? (await inferBase(this.releases, latest, publisher, readTablesOver));
     const { tables, problems, warnings, locateProblem } = readTables(sheets, base);
-    if (!downloaded) warnings.push({ text: TABLE_TEXTS.unknownBase });
     warnings.push(...findOutdatedTables(tables, base, latest));
 
     const change: TablesChange = { kind: 'tables', baseVersion: base.bundleVersion, tables };
@@ -60,7 +61,9 @@ export class TablesService {
       return { change, preview: { ...preview, warnings: [...warnings, ...preview.warnings] } };
     } catch (error) {
       if (!(error instanceof PublishingError)) throw error;
-      throw new PublishingError(error.code, error.details.map(locateProblem));
+      const details = error.details.map(locateProblem);
+      if (error.code === 'conflict' && !downloaded) details.push({ text: TABLE_TEXTS.unknownBase });
+      throw new PublishingError(error.code, details);
     }
   }
 }
