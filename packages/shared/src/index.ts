@@ -1,3 +1,4 @@
+// Each index below names its exports, so that the app evaluates a module only when it is first used.
 export * from './bundle';
 export * from './channels';
 export * from './collections';

@@ -1,7 +1,6 @@
-import { LANGUAGES } from '@raseef/shared';
-import { useCallback } from 'react';
+import type { Language } from '@raseef/shared';
 import { i18n } from './i18n';
-import { useLocale } from './locale';
+import { useLocale, type Locale } from './locale';
 
 interface PluralMessage {
   en: { one: string; other: string };
@@ -29,32 +28,44 @@ export type Translate<Messages extends Record<string, Message>> = <
     : [Record<ValueNames<Messages[Key]>, string | number>]
 ) => string;
 
-function registerMessages(namespace: string, messages: Record<string, Message>): void {
-  for (const language of LANGUAGES) {
-    const entries = Object.entries(messages).flatMap(([key, message]) => {
-      const text = message[language];
-      if (typeof text === 'string') return [[key, text]];
-      const other = 'many' in text ? (text.other ?? text.many) : text.other;
-      return Object.entries({ ...text, zero: other, other }).map(([form, formText]) => [
-        `${key}_${form}`,
-        formText,
-      ]);
-    });
-    i18n.addResourceBundle(language, namespace, Object.fromEntries(entries));
-  }
+function registerMessages(
+  language: Language,
+  namespace: string,
+  messages: Record<string, Message>,
+): void {
+  const entries = Object.entries(messages).flatMap(([key, message]) => {
+    const text = message[language];
+    if (typeof text === 'string') return [[key, text]];
+    const other = 'many' in text ? (text.other ?? text.many) : text.other;
+    return Object.entries({ ...text, zero: other, other }).map(([form, formText]) => [
+      `${key}_${form}`,
+      formText,
+    ]);
+  });
+  i18n.addResourceBundle(language, namespace, Object.fromEntries(entries));
 }
 
-/** Registers a feature's messages with i18next and returns a hook for its typed `t` function. */
+function createTranslate<Messages extends Record<string, Message>>(
+  { language, translate }: Locale,
+  namespace: string,
+  messages: Messages,
+): Translate<Messages> {
+  registerMessages(language, namespace, messages);
+  const fixedTexts: Record<string, string> = {};
+  return (key: string, values?: Record<string, string | number>) =>
+    values
+      ? translate(key, { ...values, ns: namespace })
+      : (fixedTexts[key] ??= translate(key, { ns: namespace }));
+}
+
+/** Returns a hook for a feature's typed `t` function. Each language is registered at first use. */
 export function createTranslationHook<const Messages extends Record<string, Message>>(
   namespace: string,
   messages: Messages,
 ): () => Translate<Messages> {
-  registerMessages(namespace, messages);
+  const translateByLanguage: Partial<Record<Language, Translate<Messages>>> = {};
   return function useTranslate() {
-    const { translate } = useLocale();
-    return useCallback<Translate<Messages>>(
-      (key, ...[values]) => translate(key, { ...values, ns: namespace }),
-      [translate],
-    );
+    const locale = useLocale();
+    return (translateByLanguage[locale.language] ??= createTranslate(locale, namespace, messages));
   };
 }

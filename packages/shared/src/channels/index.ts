@@ -1,1 +1,1 @@
-export * from './channels';
+export { findContacts, findHotlines } from './channels';

@@ -1,3 +1,8 @@
-export * from './rider-categories';
-export * from './subscriptions';
-export * from './tickets';
+export { getRiderCategoryIds } from './rider-categories';
+export {
+  comparePassWithTickets,
+  findMatchingPlans,
+  getSubscriptionPlans,
+  type PassComparison,
+} from './subscriptions';
+export { findFareEGP, getPosterStationCount, getTicketTiers } from './tickets';

@@ -1,2 +1,2 @@
-export * from './digits';
-export * from './money';
+export { normalizeDigits } from './digits';
+export { formatAmount, formatMoney } from './money';

@@ -1,2 +1,8 @@
-export * from './distance';
-export * from './map-links';
+export {
+  MAX_NETWORK_DISTANCE_METRES,
+  getDistanceMetres,
+  sortStationsByDistance,
+  type Coordinates,
+  type StationDistance,
+} from './distance';
+export { createDirectionsUrl, createTripMapUrl, formatCoordinates } from './map-links';

@@ -1,1 +1,1 @@
-export * from './media-url';
+export { getThumbnailUrl } from './media-url';

@@ -1,3 +1,3 @@
-export * from './apply-patch';
-export * from './create-patch';
-export * from './serialize';
+export { applyBundlePatch, type BundlePatch } from './apply-patch';
+export { createBundlePatchOperations } from './create-patch';
+export { serializeBundleJson } from './serialize';

@@ -1,8 +1,13 @@
-export * from './planner';
-export * from './ride-progress';
-export * from './route-encoding';
-export * from './substitutes';
-export * from './trip';
-export * from './trip-advice';
-export * from './trip-notices';
-export * from './trip-timing';
+export { createPlanner, getPlanner } from './planner';
+export { getRideProgress, getRideStops, type RideProgress, type RideStop } from './ride-progress';
+export { decodeRoute, encodeRoute, getLegSegmentKeys, isRouteInBundle } from './route-encoding';
+export { findSubstitutes, type TripEnd, type TripRequest } from './substitutes';
+export { getChangeStationIds, getPathStationIds, type Leg, type LegPath, type Trip } from './trip';
+export {
+  getTripAdvice,
+  type RouteAdvice,
+  type StepFreeAdvice,
+  type TripAdvice,
+} from './trip-advice';
+export { findTripNotices } from './trip-notices';
+export { getLegDurationMs, getTripTiming, type TripTiming } from './trip-timing';

@@ -1,2 +1,2 @@
-export * from './place-search';
+export { createPlaceSearch, type PlaceMatch } from './place-search';
 export { createTextSearch, type TextSearch } from './text-search';

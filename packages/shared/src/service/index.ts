@@ -1,5 +1,22 @@
-export * from './service-hours';
-export * from './service-state';
-export * from './station-notices';
-export * from './step-free';
-export * from './travel-times';
+export {
+  getServiceDay,
+  getStationTrainTimes,
+  getTrainWindows,
+  mergeTrainWindows,
+  type ServiceDay,
+  type TrainWindow,
+} from './service-hours';
+export {
+  NORMAL_SERVICE,
+  getClosedSegmentKeys,
+  getServiceState,
+  type ServiceState,
+} from './service-state';
+export { isStationAffected } from './station-notices';
+export {
+  getStepFreeStatus,
+  isStationUsable,
+  type StationUse,
+  type StepFreeStatus,
+} from './step-free';
+export { convertMinutesToMs, getTravelOffsetsMs, roundToMinutes } from './travel-times';

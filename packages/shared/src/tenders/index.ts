@@ -1,1 +1,1 @@
-export * from './tender-status';
+export { getTenderRemainingMs, getTenderStatus, sortTenders } from './tender-status';
