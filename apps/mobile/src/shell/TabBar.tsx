@@ -71,7 +71,7 @@ const TabButton = memo(function TabButton({
       onPress={selectTab}
       style={[styles.tab, isSelected && styles.selectedTab]}
     >
-      <Icon icon={tab.icon} size={22} colour={colour} />
+      <Icon isFixedSize icon={tab.icon} size={22} colour={colour} />
       <AppText
         variant="captionStrong"
         colour={colour}

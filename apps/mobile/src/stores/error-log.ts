@@ -4,14 +4,7 @@ import { createRecordStore, type RecordStore } from './record-store';
 import { errorEntryFields, type ErrorEntry } from './records';
 import { createTaskQueue } from './task-queue';
 
-type ErrorCode =
-  | 'bundleInvalid'
-  | 'bundleOutdated'
-  | 'cacheCorrupt'
-  | 'downloadFailed'
-  | 'recordCorrupt'
-  | 'screenCrashed'
-  | 'storageFailed';
+type ErrorCode = ErrorEntry['code'];
 
 /**
  * `detail` must be built from constants and public content only. Never pass an error's message: it

@@ -71,7 +71,15 @@ export type Ride = InferRecord<typeof rideFields>;
 
 export const errorEntryFields = {
   id: field.id,
-  code: field.text,
+  code: field.enum([
+    'bundleInvalid',
+    'bundleOutdated',
+    'cacheCorrupt',
+    'downloadFailed',
+    'recordCorrupt',
+    'screenCrashed',
+    'storageFailed',
+  ]),
   detail: freeText,
   loggedAt: field.dateTime,
 };

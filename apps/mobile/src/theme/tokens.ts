@@ -65,6 +65,8 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 
 export const radii = { sm: 12, md: 16, lg: 20, xl: 24, xxl: 28, pill: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
+/** Icons and line numbers grow with the text up to here, so that the text keeps its room. */
+export const MAX_SYMBOL_TEXT_SCALE = 1.35;
 export const TAB_BAR = { height: 66, sideMargin: 16, bottomMargin: 12 } as const;
 
 export const FONT_FAMILIES = {

@@ -9,6 +9,7 @@ import PhoneIcon from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { isolateText } from '../../i18n/direction';
 import { useFormatters } from '../../i18n/format';
+import { allowAddressBreak } from '../../i18n/line-breaks';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { useHandoff } from './use-handoff';
@@ -34,7 +35,9 @@ export function ChannelList({ channels }: { channels: Channel[] }): ReactElement
           key={channel.id}
           icon={CHANNEL_ICONS[channel.kind]}
           title={localize(channel, 'label')}
-          subtitle={isolateText(getUrlHost(channel.url) ?? getLinkAddress(channel.url))}
+          subtitle={isolateText(
+            getUrlHost(channel.url) ?? allowAddressBreak(getLinkAddress(channel.url)),
+          )}
           onPress={() => openLink(channel.url)}
         />
       ))}

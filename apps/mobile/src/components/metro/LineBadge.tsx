@@ -1,12 +1,13 @@
 import { getLine, getLocalized } from '@raseef/shared';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../i18n/locale';
 import { useBundle } from '../../stores/hooks';
 import { getReadableTextColour } from '../../theme/contrast';
-import { radii } from '../../theme/tokens';
+import { useTheme } from '../../theme/theme';
+import { MAX_SYMBOL_TEXT_SCALE, radii } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { Row } from '../ui/Layout';
+import { Column, Row } from '../ui/Layout';
 
 /** A line is always shown by its number as well as its colour. */
 export const LineBadge = memo(function LineBadge({
@@ -27,7 +28,7 @@ export const LineBadge = memo(function LineBadge({
       <AppText
         variant={size < 28 ? 'captionStrong' : 'label'}
         align="center"
-        maxScale={1.15}
+        maxScale={Math.max(1.15, size / 24)}
         style={{ color: getReadableTextColour(line.colour) }}
       >
         {line.number}
@@ -36,14 +37,21 @@ export const LineBadge = memo(function LineBadge({
   );
 });
 
-export function LineBadges({ lineIds, size }: { lineIds: string[]; size?: number }): ReactElement {
-  return (
-    <Row gap="xs">
-      {lineIds.map((lineId) => (
-        <LineBadge key={lineId} lineId={lineId} size={size} />
-      ))}
-    </Row>
-  );
+/** With large text the badges grow, and stand above one another to leave the text its width. */
+export function LineBadges({
+  lineIds,
+  size = 28,
+}: {
+  lineIds: string[];
+  size?: number;
+}): ReactNode {
+  const { textScale, isLargeText } = useTheme();
+  const scaledSize = Math.round(size * Math.min(textScale, MAX_SYMBOL_TEXT_SCALE));
+  const badges = lineIds.map((lineId) => (
+    <LineBadge key={lineId} lineId={lineId} size={scaledSize} />
+  ));
+  const Group = isLargeText ? Column : Row;
+  return badges.length > 1 ? <Group gap="xs">{badges}</Group> : badges;
 }
 
 const styles = StyleSheet.create({

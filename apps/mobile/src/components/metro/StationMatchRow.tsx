@@ -3,6 +3,7 @@ import LandmarkIcon from 'lucide-react-native/icons/landmark';
 import type { ReactElement } from 'react';
 import { isolateText } from '../../i18n/direction';
 import { useFormatters } from '../../i18n/format';
+import { preventLineBreaks } from '../../i18n/line-breaks';
 import { useBundle } from '../../stores/hooks';
 import { Badge } from '../ui/Badge';
 import { useMetroText } from './messages';
@@ -36,7 +37,7 @@ export function StationMatchRow({
           icon={LandmarkIcon}
           label={t('matchedLandmark', {
             name: localize(landmark, 'name'),
-            distance: formatDistance(distanceMetres),
+            distance: preventLineBreaks(formatDistance(distanceMetres)),
           })}
         />
       )}

@@ -88,7 +88,13 @@ export function TripEndsFields({ ends, onChange }: TripEndsFieldsProps): ReactEl
 }
 
 const useStyles = createThemedStyles((colours) => ({
-  field: { minHeight: 72, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  field: {
+    minHeight: 72,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   besideSwap: { marginEnd: 52 },
   separator: { pointerEvents: 'box-none' },
   overlapping: { marginVertical: -24 },

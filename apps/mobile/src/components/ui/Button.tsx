@@ -62,7 +62,7 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
       {Children.map(
         children,
         (child) =>
-          child && <View style={[styles.cell, { flexBasis: 130 * textScale }]}>{child}</View>,
+          child && <View style={[styles.cell, { flexBasis: 115 * textScale }]}>{child}</View>,
       )}
     </Row>
   );

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { spacing } from '../../theme/tokens';
 import { Chip } from './Chip';
 import { Row } from './Layout';
 
@@ -45,5 +46,5 @@ export function ChipGroup<Value>({
 
 const styles = StyleSheet.create({
   group: { columnGap: 6, rowGap: 6 },
-  chip: { flexGrow: 1, paddingHorizontal: 10 },
+  chip: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

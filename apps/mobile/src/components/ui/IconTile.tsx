@@ -32,7 +32,7 @@ export const IconTile = memo(function IconTile({
         },
       ]}
     >
-      <Icon icon={icon} size={Math.round(size * 0.48)} colour={foreground} />
+      <Icon isFixedSize icon={icon} size={Math.round(size * 0.48)} colour={foreground} />
     </View>
   );
 });

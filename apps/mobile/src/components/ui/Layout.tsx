@@ -7,7 +7,7 @@ interface LayoutProps extends ViewProps {
 }
 
 export function Column({ gap = 'md', style, ...viewProps }: LayoutProps): ReactElement {
-  return <View {...viewProps} style={[{ gap: spacing[gap] }, style]} />;
+  return <View {...viewProps} style={[gapStyles[gap], style]} />;
 }
 
 export function Row({
@@ -19,10 +19,14 @@ export function Row({
   return (
     <View
       {...viewProps}
-      style={[layoutStyles.row, wraps && layoutStyles.wrap, { gap: spacing[gap] }, style]}
+      style={[layoutStyles.row, wraps && layoutStyles.wrap, gapStyles[gap], style]}
     />
   );
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])),
+);
 
 export const layoutStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

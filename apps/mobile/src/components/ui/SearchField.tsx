@@ -51,7 +51,7 @@ export function SearchField({ label, resultCount, ...inputProps }: SearchFieldPr
         style={styles.input}
       />
       <View style={styles.icon}>
-        <Icon icon={SearchIcon} colour="textMuted" />
+        <Icon isFixedSize icon={SearchIcon} colour="textMuted" />
       </View>
       {value !== '' && (
         <IconButton

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles } from '../../theme/theme';
+import { createThemedStyles, useTheme } from '../../theme/theme';
 import { radii } from '../../theme/tokens';
 import { AppText } from './AppText';
 import type { ChoiceProps } from './ChipGroup';
 import { Touchable } from './Touchable';
 
-/** Tabs inside a screen. With large text they wrap onto further rows. */
+/** Tabs inside a screen. With large text they stand two to a row. */
 export function SegmentedTabs<Value>({
   label,
   choices,
@@ -14,6 +14,7 @@ export function SegmentedTabs<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {choices.map((choice) => {
@@ -24,7 +25,7 @@ export function SegmentedTabs<Value>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(choice.value)}
-            style={[styles.tab, isSelected && styles.selected]}
+            style={[styles.tab, isLargeText && styles.half, isSelected && styles.selected]}
           >
             <AppText
               variant="captionStrong"
@@ -51,5 +52,6 @@ const useStyles = createThemedStyles((colours) => ({
     backgroundColor: colours.surface,
   },
   tab: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 6, borderRadius: radii.md },
+  half: { minWidth: '40%' },
   selected: { backgroundColor: colours.primary },
 }));

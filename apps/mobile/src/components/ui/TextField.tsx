@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { countCharacters } from '../../i18n/characters';
-import { createThemedStyles } from '../../theme/theme';
+import { createThemedStyles, useTheme } from '../../theme/theme';
 import { radii, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
@@ -21,6 +21,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const characterCount = countCharacters(inputProps.value);
   useAnnouncement(error);
   return (
@@ -35,7 +36,7 @@ export function TextField({
         accessibilityHint={error}
         style={[
           styles.input,
-          inputProps.multiline && styles.multiline,
+          inputProps.multiline && [styles.multiline, isLargeText && styles.tall],
           error !== undefined && styles.invalid,
         ]}
       />
@@ -65,5 +66,6 @@ const useStyles = createThemedStyles((colours) => ({
   },
   // A fixed height, so that the field always fits above the keyboard and scrolls by itself.
   multiline: { height: 150, textAlignVertical: 'top' },
+  tall: { height: 190 },
   invalid: { borderColor: colours.danger, borderWidth: 2 },
 }));

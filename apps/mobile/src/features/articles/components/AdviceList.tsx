@@ -2,13 +2,16 @@ import type { Article } from '@raseef/shared';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import CircleXIcon from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { layoutStyles, Row } from '../../../components/ui/Layout';
 import { useFormatters } from '../../../i18n/format';
+import { useTheme } from '../../../theme/theme';
 import { useArticleText } from '../messages';
 
+const FIRST_LINE_HEIGHT = 24;
 const APPEARANCE = {
   dos: { icon: CircleCheckIcon, colour: 'primary' },
   donts: { icon: CircleXIcon, colour: 'danger' },
@@ -23,6 +26,7 @@ export function AdviceList({
   kind: keyof typeof APPEARANCE;
 }): ReactElement | null {
   const t = useArticleText();
+  const { textScale } = useTheme();
   const items = useFormatters().localize(article, kind) ?? [];
   const { icon, colour } = APPEARANCE[kind];
   if (items.length === 0) return null;
@@ -33,7 +37,9 @@ export function AdviceList({
       </AppText>
       {items.map((item, index) => (
         <Row key={index} gap="md" style={layoutStyles.alignTop}>
-          <Icon icon={icon} colour={colour} size={22} />
+          <View style={{ height: FIRST_LINE_HEIGHT * textScale, justifyContent: 'center' }}>
+            <Icon icon={icon} colour={colour} size={22} />
+          </View>
           <AppText align="natural" style={layoutStyles.fill}>
             {item}
           </AppText>

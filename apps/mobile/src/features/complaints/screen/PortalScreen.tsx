@@ -17,7 +17,7 @@ import { useCommonText } from '../../../i18n/common-messages';
 import { useFormatters } from '../../../i18n/format';
 import { useRouteParam } from '../../../navigation/navigation';
 import { useBundle, useRecords } from '../../../stores/hooks';
-import { createThemedStyles } from '../../../theme/theme';
+import { createThemedStyles, useTheme } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
 import { useIsKeyboardOpen } from '../hooks/use-is-keyboard-open';
 import { useComplaintText } from '../messages';
@@ -27,6 +27,7 @@ export function PortalScreen(): ReactElement {
   const t = useComplaintText();
   const tCommon = useCommonText();
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const bundle = useBundle();
   const { localize } = useFormatters();
   const { openLink, copyText } = useHandoff();
@@ -38,20 +39,23 @@ export function PortalScreen(): ReactElement {
   useAnnouncement(draft && `${t('notSent')}. ${t('notSentHint')}`);
   if (!portal || !draft) return <Redirect href="/complaints" />;
 
+  const copyProps = {
+    icon: CopyIcon,
+    label: t('copyAgain'),
+    onPress: () => copyText(draft.text.trim()),
+  };
   return (
     <ScreenFrame
       title={t('portal')}
       // The portal's form needs all the room above the keyboard.
       footer={
         !isKeyboardOpen && (
-          <Row>
-            <Button
-              variant="secondary"
-              icon={CopyIcon}
-              label={t('copyAgain')}
-              onPress={() => copyText(draft.text.trim())}
-              style={layoutStyles.fill}
-            />
+          <Row style={styles.actions}>
+            {isLargeText ? (
+              <IconButton {...copyProps} colour="primary" />
+            ) : (
+              <Button {...copyProps} variant="secondary" style={layoutStyles.fill} />
+            )}
             <IconButton
               icon={ExternalLinkIcon}
               label={tCommon('openInBrowser')}
@@ -82,6 +86,7 @@ export function PortalScreen(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colours) => ({
+  actions: { justifyContent: 'space-around' },
   hidden: { display: 'none' },
   reminder: {
     paddingHorizontal: spacing.gutter,

@@ -7,6 +7,7 @@ import { memo, type ReactElement } from 'react';
 import { ListRow, type ListRowProps } from '../../../components/ui/ListRow';
 import { useCommonText } from '../../../i18n/common-messages';
 import { useFormatters } from '../../../i18n/format';
+import { preventLineBreaks } from '../../../i18n/line-breaks';
 import { useContentAgeMs, useServiceState } from '../../../stores/hooks';
 import { useNoticeText } from '../messages';
 
@@ -38,7 +39,8 @@ export const ServiceStatusRow = memo(function ServiceStatusRow({
   }
 
   const details = [tCommon('lastChecked', { age: formatAge(ageMs) })];
-  if (plannedNotices.length > 0) details.push(t('plannedCount', { count: plannedNotices.length }));
+  if (plannedNotices.length > 0)
+    details.push(preventLineBreaks(t('plannedCount', { count: plannedNotices.length })));
   return (
     <ListRow
       {...getStatus()}

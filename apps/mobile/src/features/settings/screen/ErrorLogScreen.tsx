@@ -7,10 +7,12 @@ import { Screen } from '../../../components/ui/Screen';
 import { useFormatters } from '../../../i18n/format';
 import { useStores } from '../../../stores/hooks';
 import { TextCard } from '../components/TextCard';
+import { useErrorText } from '../error-messages';
 import { useSettingsText } from '../messages';
 
 export function ErrorLogScreen(): ReactElement {
   const t = useSettingsText();
+  const tError = useErrorText();
   const { formatIsoDate } = useFormatters();
   const { items: entries, load } = useStore(useStores().errorLog);
 
@@ -23,7 +25,7 @@ export function ErrorLogScreen(): ReactElement {
       )}
       <Column gap="sm">
         {entries.map(({ id, code, detail, loggedAt }) => (
-          <TextCard key={id} title={code} paragraphs={[formatIsoDate(loggedAt), detail]} />
+          <TextCard key={id} title={tError(code)} paragraphs={[formatIsoDate(loggedAt), detail]} />
         ))}
       </Column>
     </Screen>

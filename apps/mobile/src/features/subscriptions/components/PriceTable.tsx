@@ -4,6 +4,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { RowGroup } from '../../../components/ui/Card';
 import { layoutStyles } from '../../../components/ui/Layout';
 import { useFormatters } from '../../../i18n/format';
+import { preventLineBreaks } from '../../../i18n/line-breaks';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
 
@@ -21,6 +22,8 @@ interface PriceTableProps {
   rows: PriceRow[];
 }
 
+const MAX_COLUMN_TEXT_SCALE = 1.15;
+
 /** With large text the columns become lines under each row's title. */
 export function PriceTable({
   label,
@@ -29,14 +32,14 @@ export function PriceTable({
   rows,
 }: PriceTableProps): ReactElement {
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const isStacked = useTheme().textScale > MAX_COLUMN_TEXT_SCALE;
   const { formatMoney } = useFormatters();
   const formatPrice = (priceEGP: number | undefined): string =>
-    priceEGP === undefined ? '–' : formatMoney(priceEGP);
+    priceEGP === undefined ? '–' : preventLineBreaks(formatMoney(priceEGP));
 
   return (
     <RowGroup role="list" aria-label={label}>
-      {!isLargeText && (
+      {!isStacked && (
         <View aria-hidden style={[styles.row, styles.headingRow]}>
           <AppText variant="captionStrong" colour="textMuted" style={layoutStyles.fill}>
             {rowHeading}
@@ -65,9 +68,9 @@ export function PriceTable({
             accessible
             role="listitem"
             aria-label={[title, note, ...labelledPrices].filter(Boolean).join('. ')}
-            style={[styles.row, isLargeText && styles.stacked]}
+            style={[styles.row, isStacked && styles.stacked]}
           >
-            <View style={!isLargeText && layoutStyles.fill}>
+            <View style={!isStacked && layoutStyles.fill}>
               <AppText variant="label">{title}</AppText>
               {note !== undefined && (
                 <AppText variant="caption" colour="textMuted">
@@ -80,10 +83,10 @@ export function PriceTable({
                 key={index}
                 variant="label"
                 colour="primary"
-                align={isLargeText ? 'start' : 'end'}
-                style={!isLargeText && styles.price}
+                align={isStacked ? 'start' : 'end'}
+                style={!isStacked && styles.price}
               >
-                {isLargeText ? labelledPrices[index] : formatPrice(priceEGP)}
+                {isStacked ? labelledPrices[index] : formatPrice(priceEGP)}
               </AppText>
             ))}
           </View>
@@ -102,5 +105,5 @@ const useStyles = createThemedStyles((colours) => ({
   },
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
   headingRow: { paddingVertical: spacing.sm, backgroundColor: colours.surfaceMuted },
-  price: { width: '31%' },
+  price: { width: 88 },
 }));

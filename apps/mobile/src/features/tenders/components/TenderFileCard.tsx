@@ -101,6 +101,7 @@ export function TenderFileCard({ tender, file, download }: TenderFileCardProps):
         <Button
           icon={transfer ? RefreshCwIcon : DownloadIcon}
           label={transfer ? tCommon('retry') : downloadLabel}
+          accessibilityHint={name}
           onPress={() => void downloadAndOpen()}
         />
       )}

@@ -2,10 +2,12 @@ import { formatCairoClockTime } from '@raseef/shared';
 import AccessibilityIcon from 'lucide-react-native/icons/accessibility';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useMetroText } from '../../../components/metro/messages';
 import { Chip } from '../../../components/ui/Chip';
-import { layoutStyles, Row } from '../../../components/ui/Layout';
+import { Row } from '../../../components/ui/Layout';
 import { usePreferenceState } from '../../../components/ui/use-preference-state';
+import { spacing } from '../../../theme/tokens';
 import { useDayLabel } from '../hooks/use-day-label';
 import { useTripText } from '../messages';
 import { DepartureSheet } from './DepartureSheet';
@@ -32,7 +34,7 @@ export function TripOptions({ departureAt, onDepartureChange }: TripOptionsProps
         label={departureLabel}
         isSelected={departureAt !== undefined}
         onPress={() => setIsPickingTime(true)}
-        style={layoutStyles.grow}
+        style={styles.chip}
       />
       <Chip
         role="switch"
@@ -40,7 +42,7 @@ export function TripOptions({ departureAt, onDepartureChange }: TripOptionsProps
         label={tMetro('stepFree')}
         isSelected={stepFree}
         onPress={() => setStepFree(!stepFree)}
-        style={layoutStyles.grow}
+        style={styles.chip}
       />
       {isPickingTime && (
         <DepartureSheet
@@ -55,3 +57,7 @@ export function TripOptions({ departureAt, onDepartureChange }: TripOptionsProps
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1, paddingHorizontal: spacing.sm },
+});
