@@ -24,8 +24,9 @@ interface ItemListProps<Item> {
 }
 
 const DRAW_DISTANCE = 150;
-/** A screenful in one pass. The default of two items a pass takes five layouts to fill the screen. */
-const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 8 };
+/** A screen starts to slide in only after its first render, so the other items follow meanwhile. */
+const FIRST_ITEM_COUNT = 3;
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: FIRST_ITEM_COUNT };
 const MAINTAIN_NO_POSITION = { disabled: true };
 
 /** The one virtualized list. */
@@ -40,14 +41,15 @@ export function ItemList<Item>({
   scrollResetKey,
 }: ItemListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
+  const hasPainted = useHasPainted();
   useChangeEffect(scrollResetKey, () => listRef.current?.scrollToTop({ animated: false }));
 
   return (
     <FlashList
       {...SCROLL_PROPS}
       ref={listRef}
-      data={items}
-      drawDistance={useHasPainted() ? DRAW_DISTANCE : 0}
+      data={hasPainted ? items : items.slice(0, FIRST_ITEM_COUNT)}
+      drawDistance={hasPainted ? DRAW_DISTANCE : 0}
       overrideProps={FIRST_RENDER_OPTIONS}
       keyExtractor={getKey}
       getItemType={getItemType}

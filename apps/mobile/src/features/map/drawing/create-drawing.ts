@@ -6,41 +6,33 @@ import {
   type MapSceneOptions,
   type Point,
 } from '@raseef/shared';
-import {
-  createPicture,
-  type SkCanvas,
-  type SkPicture,
-  type SkTypefaceFontProvider,
-} from '@shopify/react-native-skia';
+import { createPicture, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
 import type { ColourScheme } from '../../../theme/tokens';
 import type { Drawing, Sprite } from './draw-map';
 import { createPalette, createStrokePaint, type Palette } from './palette';
 import { drawBadge, drawLabel, drawMark, drawSelection } from './symbols';
-import { createTextShaper, paintCentredRow, type MapTextStyle } from './text';
+import { paintCentredRow, type MapTextStyle, type ShapeText } from './text';
 
 interface DrawingOptions extends Omit<MapSceneOptions, 'measureText'> {
-  fonts: SkTypefaceFontProvider;
+  shapeText: ShapeText;
   scheme: ColourScheme;
   riverName: string;
 }
 
 const SPRITE_BOUNDS = { x: -400, y: -50, width: 800, height: 100 };
+/** Skia skips a picture whose bounds are off the screen. */
+const MARK_BOUNDS = { x: -12, y: -12, width: 24, height: 24 };
 const RIVER_FONT_SIZE = 10;
 
-function recordSymbol(draw: (canvas: SkCanvas) => void): SkPicture {
-  return createPicture(draw, SPRITE_BOUNDS);
-}
-
 function createSprite(point: Point, minZoom: number, draw: (canvas: SkCanvas) => void): Sprite {
-  return { ...point, minZoom, picture: recordSymbol(draw) };
+  return { ...point, minZoom, picture: createPicture(draw, SPRITE_BOUNDS) };
 }
 
 /** Lays the network out and records its symbols, so that the UI thread only positions them. */
 export function createDrawing(
   bundle: Bundle,
-  { fonts, scheme, riverName, ...options }: DrawingOptions,
+  { shapeText, scheme, riverName, ...options }: DrawingOptions,
 ): { scene: MapScene; drawing: Drawing } {
-  const shapeText = createTextShaper(fonts);
   const [palette, dimmedPalette] = [createPalette(scheme, false), createPalette(scheme, true)];
   const getPalette = (isDimmed: boolean): Palette => (isDimmed ? dimmedPalette : palette);
   const getLabelStyle = (isBold: boolean, isDimmed: boolean): MapTextStyle => ({
@@ -68,8 +60,9 @@ export function createDrawing(
       .map(({ point }) => createSprite(point, 0, (canvas) => drawSelection(canvas, palette))),
     ...scene.marks.map((mark): Sprite => {
       const key = [mark.kind, mark.colour, mark.isDimmed].join();
-      markPictures[key] ??= recordSymbol((canvas) =>
-        drawMark(canvas, mark, getPalette(mark.isDimmed)),
+      markPictures[key] ??= createPicture(
+        (canvas) => drawMark(canvas, mark, getPalette(mark.isDimmed)),
+        MARK_BOUNDS,
       );
       return {
         ...mark.point,

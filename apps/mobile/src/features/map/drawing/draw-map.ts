@@ -22,13 +22,24 @@ export interface Drawing {
 const JOINT_OVERLAP = 0.07;
 const DASH_LENGTH = 0.75;
 
+/** Whether the rectangle between two points overlaps `region`. */
+function isInRegion(region: Box, from: Point, to: Point): boolean {
+  'worklet';
+  return (
+    Math.max(from.x, to.x) >= region.left &&
+    Math.min(from.x, to.x) <= region.right &&
+    Math.max(from.y, to.y) >= region.top &&
+    Math.min(from.y, to.y) <= region.bottom
+  );
+}
+
 /** The GPU draws straight pieces directly, whereas a path is rasterized on the CPU in every frame. */
-function drawPolyline(canvas: SkCanvas, { points, paint }: Polyline): void {
+function drawPolyline(canvas: SkCanvas, { points, paint }: Polyline, region: Box): void {
   'worklet';
   const overlap = paint.getStrokeWidth() * JOINT_OVERLAP;
   points.forEach((to, index) => {
     const from = points[index - 1];
-    if (!from) return;
+    if (!from || !isInRegion(region, from, to)) return;
     const angle = Math.atan2(to.y - from.y, to.x - from.x);
     const [dx, dy] = [Math.cos(angle) * overlap, Math.sin(angle) * overlap];
     canvas.drawLine(from.x - dx, from.y - dy, to.x + dx, to.y + dy, paint);
@@ -42,7 +53,7 @@ function drawDashedPolyline(canvas: SkCanvas, { points, paint }: Polyline): void
   canvas.drawPath(Skia.Path.Polygon(points, false), paint);
 }
 
-/** Draws the diagram at `scale`, omitting the sprites outside `region` (in diagram units). */
+/** Draws the diagram at `scale`, omitting what is outside `region` (in diagram units). */
 export function drawMap(canvas: SkCanvas, drawing: Drawing, scale: number, region: Box): void {
   'worklet';
   const symbolScale = getSymbolScale(scale);
@@ -50,20 +61,19 @@ export function drawMap(canvas: SkCanvas, drawing: Drawing, scale: number, regio
 
   canvas.save();
   canvas.scale(scale, scale);
-  for (const river of drawing.rivers) drawPolyline(canvas, river);
+  for (const river of drawing.rivers) drawPolyline(canvas, river, region);
   for (const stroke of drawing.strokes) {
     // A copy, because the first picture is recorded on the JavaScript thread.
     const paint = stroke.paint.copy();
     paint.setStrokeWidth(SYMBOL_SIZES.lineWidth / zoom);
-    const draw = stroke.isDashed ? drawDashedPolyline : drawPolyline;
-    draw(canvas, { points: stroke.points, paint });
+    if (stroke.isDashed) drawDashedPolyline(canvas, { points: stroke.points, paint });
+    else drawPolyline(canvas, { points: stroke.points, paint }, region);
   }
   canvas.restore();
 
-  for (const { x, y, minZoom, picture } of drawing.sprites) {
-    const isInRegion =
-      x >= region.left && x <= region.right && y >= region.top && y <= region.bottom;
-    if (zoom < minZoom || !isInRegion) continue;
+  for (const sprite of drawing.sprites) {
+    const { x, y, minZoom, picture } = sprite;
+    if (zoom < minZoom || !isInRegion(region, sprite, sprite)) continue;
     canvas.save();
     canvas.translate(x * scale, y * scale);
     canvas.scale(symbolScale, symbolScale);

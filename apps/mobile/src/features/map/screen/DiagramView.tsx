@@ -13,6 +13,7 @@ import { MapOverlay } from '../components/MapOverlay';
 import { NetworkSheet, useCollapsedSheetHeight } from '../components/NetworkSheet';
 import { NetworkSummary } from '../components/NetworkSummary';
 import { createDrawing } from '../drawing/create-drawing';
+import { createTextShaper } from '../drawing/text';
 import { setMapFocus, useMapFocus } from '../hooks/use-map-params';
 import { useStepFreeFilter } from '../hooks/use-step-free-filter';
 import { useMapText } from '../messages';
@@ -34,10 +35,12 @@ export function DiagramView({ fonts }: { fonts: SkTypefaceFontProvider }): React
   const [isSearching, setIsSearching] = useState(false);
   const [searchCount, setSearchCount] = useState(0);
 
+  // Shaping is most of a drawing's cost, so the next route or selection reuses it.
+  const shapeText = useMemo(() => createTextShaper(fonts), [fonts]);
   const { scene, drawing } = useMemo(
     () =>
       createDrawing(bundle, {
-        fonts,
+        shapeText,
         scheme,
         language,
         service,
@@ -47,7 +50,7 @@ export function DiagramView({ fonts }: { fonts: SkTypefaceFontProvider }): React
         textScale: Math.min(textScale, MAX_LABEL_TEXT_SCALE),
         riverName: t('river'),
       }),
-    [bundle, fonts, isStepFreeOnly, language, route, scheme, service, station, t, textScale],
+    [bundle, isStepFreeOnly, language, route, scheme, service, shapeText, station, t, textScale],
   );
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
