@@ -8,7 +8,7 @@ import { Canvas } from './Canvas';
 import { Column, layoutStyles } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
-import { ScreenVisibilityContext } from './use-announcement';
+import { ScreenFocusContext } from './use-announcement';
 import { useTabBarClearance } from './use-tab-bar-clearance';
 
 export interface ScreenFrameProps extends ScreenHeaderProps {
@@ -23,7 +23,7 @@ export function ScreenFrame({ footer, children, ...headerProps }: ScreenFramePro
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   return (
-    <ScreenVisibilityContext value={navigation.isFocused}>
+    <ScreenFocusContext value={navigation}>
       {/* Edge-to-edge Android does not resize for the keyboard, so both platforms use padding. */}
       <KeyboardAvoidingView role="main" behavior="padding" style={layoutStyles.fill}>
         <Canvas>
@@ -37,7 +37,7 @@ export function ScreenFrame({ footer, children, ...headerProps }: ScreenFramePro
           )}
         </Canvas>
       </KeyboardAvoidingView>
-    </ScreenVisibilityContext>
+    </ScreenFocusContext>
   );
 }
 
