@@ -5,9 +5,10 @@ import {
   createSpecOnlyBundleJson,
 } from '@raseef/shared/testing';
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import fc from 'fast-check';
 import { advanceFrame, pressButton, renderApp } from '../../test/render-app';
+import { ListCell } from '../components/ui/ListCell';
 
 const CRASH_TITLE = 'This screen could not be shown';
 const location = {
@@ -22,6 +23,13 @@ const location = {
 it('lists the nearest stations in a build without a map', async () => {
   await renderApp('/nearest', { location, ProviderMap: undefined });
   expect(screen.getByRole('button', { name: 'Start a trip from Dokki' })).toBeOnTheScreen();
+});
+
+it('ignores the late layout event of a row that a search has removed', async () => {
+  await renderApp('/fines');
+  const { onLayout } = screen.UNSAFE_getAllByType(ListCell).at(-1).children[0].props;
+  fireEvent.changeText(screen.getByRole('searchbox'), 'smoking');
+  expect(() => onLayout({ nativeEvent: { layout: { width: 320, height: 80 } } })).not.toThrow();
 });
 
 describe('a screen that throws', () => {

@@ -1,10 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { ContentRefreshControl } from './ContentRefreshControl';
 import { useHasPainted } from './Deferred';
 import { Column } from './Layout';
+import { ListCell } from './ListCell';
 import { useContentPadding } from './ScreenFrame';
 import { SCROLL_PROPS } from './ScrollArea';
 import { useChangeEffect } from './use-change-effect';
@@ -51,9 +52,10 @@ export function ItemList<Item>({
       data={hasPainted ? items : items.slice(0, FIRST_ITEM_COUNT)}
       drawDistance={hasPainted ? DRAW_DISTANCE : 0}
       overrideProps={FIRST_RENDER_OPTIONS}
+      CellRendererComponent={ListCell}
       keyExtractor={getKey}
       getItemType={getItemType}
-      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      renderItem={({ item }) => renderItem(item)}
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : undefined}
       ListEmptyComponent={empty}
       contentContainerStyle={useContentPadding()}
@@ -66,5 +68,4 @@ export function ItemList<Item>({
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.lg },
-  item: { paddingBottom: spacing.sm },
 });
