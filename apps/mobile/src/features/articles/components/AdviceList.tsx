@@ -2,16 +2,16 @@ import type { Article } from '@raseef/shared';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import CircleXIcon from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
-import { layoutStyles, Row } from '../../../components/ui/Layout';
+import { layoutStyles } from '../../../components/ui/Layout';
 import { useFormatters } from '../../../i18n/format';
 import { useTheme } from '../../../theme/theme';
+import { spacing } from '../../../theme/tokens';
 import { useArticleText } from '../messages';
 
-const FIRST_LINE_HEIGHT = 24;
 const APPEARANCE = {
   dos: { icon: CircleCheckIcon, colour: 'primary' },
   donts: { icon: CircleXIcon, colour: 'danger' },
@@ -26,7 +26,7 @@ export function AdviceList({
   kind: keyof typeof APPEARANCE;
 }): ReactElement | null {
   const t = useArticleText();
-  const { textScale } = useTheme();
+  const { isLargeText } = useTheme();
   const items = useFormatters().localize(article, kind) ?? [];
   const { icon, colour } = APPEARANCE[kind];
   if (items.length === 0) return null;
@@ -36,15 +36,17 @@ export function AdviceList({
         {t(kind)}
       </AppText>
       {items.map((item, index) => (
-        <Row key={index} gap="md" style={layoutStyles.alignTop}>
-          <View style={{ height: FIRST_LINE_HEIGHT * textScale, justifyContent: 'center' }}>
-            <Icon icon={icon} colour={colour} size={22} />
-          </View>
-          <AppText align="natural" style={layoutStyles.fill}>
+        <View key={index} style={!isLargeText && styles.row}>
+          <Icon icon={icon} colour={colour} size={22} />
+          <AppText align="natural" style={!isLargeText && layoutStyles.fill}>
             {item}
           </AppText>
-        </Row>
+        </View>
       ))}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+});

@@ -7,11 +7,11 @@ import { useMetroText } from '../../../components/metro/messages';
 import { useNetwork } from '../../../components/metro/use-network';
 import { AppText } from '../../../components/ui/AppText';
 import { Icon } from '../../../components/ui/Icon';
-import { layoutStyles } from '../../../components/ui/Layout';
+import { layoutStyles, Row } from '../../../components/ui/Layout';
 import { Touchable } from '../../../components/ui/Touchable';
 import { openStation } from '../../../navigation/navigation';
 import { useBundle, useServiceState } from '../../../stores/hooks';
-import { createThemedStyles } from '../../../theme/theme';
+import { createThemedStyles, useTheme } from '../../../theme/theme';
 import { radii, spacing } from '../../../theme/tokens';
 
 export function LineStops({
@@ -23,6 +23,7 @@ export function LineStops({
 }): ReactElement[] {
   const t = useMetroText();
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const bundle = useBundle();
   const service = useServiceState();
   const { getStationName } = useNetwork();
@@ -35,6 +36,16 @@ export function LineStops({
       ? 'closed'
       : getStepFreeStatus(station, 'entry', service);
     const isDisrupted = status === 'closed' || status === 'elevatorOut';
+    const symbols = (
+      <Row>
+        <LineBadges lineIds={otherLineIds} />
+        {status === 'stepFree' && (
+          <View role="img" aria-label={t(status)}>
+            <Icon icon={AccessibilityIcon} colour="textMuted" />
+          </View>
+        )}
+      </Row>
+    );
     return (
       <Touchable key={stationId} onPress={() => openStation(stationId)} style={styles.row}>
         <View
@@ -53,13 +64,9 @@ export function LineStops({
               {t(status)}
             </AppText>
           )}
+          {isLargeText && symbols}
         </View>
-        {isInterchange && <LineBadges lineIds={otherLineIds} />}
-        {status === 'stepFree' && (
-          <View role="img" aria-label={t(status)}>
-            <Icon icon={AccessibilityIcon} colour="textMuted" />
-          </View>
-        )}
+        {!isLargeText && symbols}
       </Touchable>
     );
   });

@@ -26,7 +26,11 @@ export function StationSummary({ station }: { station: Station }): ReactElement 
 
   return (
     <Card isRaised>
-      {otherName !== undefined && <AppText variant="title">{otherName}</AppText>}
+      {otherName !== undefined && (
+        <AppText variant="title" maxScale={1.6}>
+          {otherName}
+        </AppText>
+      )}
       <Row wraps gap="lg">
         {station.lineIds.map((lineId) => (
           <Row key={lineId} accessible>
