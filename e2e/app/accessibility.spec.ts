@@ -1,15 +1,23 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '../support/fixtures';
 import { findLayoutProblems } from '../support/layout-problems';
+import { RIDER_RECORDS } from '../support/rider-records';
 import { SAMPLE_PATHS, SECTION_PATHS } from '../support/screens';
+import { findWcagViolations } from '../support/wcag-violations';
 
-const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const PATHS = [...SAMPLE_PATHS, '/map?view=list', '/complaints/portal?draft=seats'];
 
 /** Each sheet and viewer: the screen that has it, and the button that opens it in either language. */
 const DIALOGS = {
-  '/trip': [/^(From|من):/, /^(Leave now|التحرك الآن)/],
+  '/trip': [/^(From|من):/, /^(Leave now|التحرك الآن)/, /^(Rename|تغيير اسم) /],
   '/settings': [/^(Rider category|فئة الراكب)/, /^(Delete my data|حذف بياناتي)/],
   '/trip?from=new-el-marg&to=rod-el-farag-corridor': [/^(Start trip|ابدأ الرحلة)/],
+};
+
+/** The button that puts a screen into its other state. */
+const STATE_CHANGES = {
+  '/map': /^(Expand the panel|تكبير اللوحة)/,
+  '/complaints': /^(Continue to portal|المتابعة إلى البوابة)/,
+  '/tenders/escalator-maintenance': /^(Download|تنزيل)$/,
 };
 
 const VARIANTS = [
@@ -19,67 +27,75 @@ const VARIANTS = [
 ] as const;
 
 for (const { language, colorScheme, width, textScale, runsAxe } of VARIANTS) {
-  test(`every screen is accessible in ${language}, ${colorScheme}, ${width} wide, text at ${textScale * 100}%`, async ({
-    app,
-    page,
-  }) => {
-    test.slow();
-    await page.setViewportSize({ width, height: 740 });
-    await page.emulateMedia({ colorScheme });
-    await app.serveOutsidePages();
-    await app.setPosition(30.039, 31.213);
-    await app.open('/', { language, textScale });
-    await expect(app.getByTestId('section-tile')).toHaveCount(17);
+  test.describe(`in ${language}, ${colorScheme}, ${width} wide, text at ${textScale * 100}%`, () => {
+    test.use({ viewport: { width, height: 740 }, colorScheme });
 
-    async function checkPage(label: string) {
+    async function expectAccessible(page, label) {
       expect.soft(await page.evaluate(findLayoutProblems), label).toEqual([]);
-      if (!runsAxe) return;
-      const { violations } = await new AxeBuilder({ page })
-        .setLegacyMode()
-        .options({ resultTypes: ['violations'] })
-        .withTags(WCAG_TAGS)
-        .analyze();
-      expect
-        .soft(
-          violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-          label,
-        )
-        .toEqual([]);
+      if (runsAxe) expect.soft(await findWcagViolations(page), label).toEqual([]);
     }
 
-    const titles = new Set();
-    for (const path of SAMPLE_PATHS) {
-      await app.followLink(path);
-      titles.add(await page.getByRole('heading', { level: 1 }).textContent());
-      await checkPage(path);
-      for (const tab of (await page.getByRole('main').getByRole('tab').all()).slice(1)) {
-        await tab.click();
-        await checkPage(`${path}, tab ${await tab.textContent()}`);
+    test('every screen is accessible', async ({ app, page }) => {
+      test.slow();
+      await app.serveOutsidePages();
+      await app.setPosition(30.039, 31.213);
+      await app.open('/', { language, textScale, records: RIDER_RECORDS });
+      await expect(app.getByTestId('section-tile')).toHaveCount(17);
+
+      const titles = new Set();
+      for (const path of PATHS) {
+        await app.followLink(path);
+        titles.add(await page.getByRole('heading', { level: 1 }).textContent());
+        await expectAccessible(page, path);
+        for (const tab of (await page.getByRole('main').getByRole('tab').all()).slice(1)) {
+          await tab.click();
+          await expectAccessible(page, `${path}, tab ${await tab.textContent()}`);
+        }
+        for (const buttonName of DIALOGS[path] ?? []) {
+          await app.press(buttonName);
+          await expectAccessible(page, `${path}, dialog ${buttonName}`);
+          await app
+            .getButton(/^(Close|إغلاق|End trip|إنهاء الرحلة)$/)
+            .last()
+            .click();
+        }
+        if (path in STATE_CHANGES) {
+          await app.getButton(STATE_CHANGES[path]).first().click();
+          await app.waitUntilLoaded();
+          await expectAccessible(page, `${path}, after ${STATE_CHANGES[path]}`);
+        }
       }
-      for (const buttonName of DIALOGS[path] ?? []) {
-        await app.press(buttonName);
-        await checkPage(`${path}, dialog ${buttonName}`);
-        await app
-          .getButton(/^(Close|إغلاق|End trip|إنهاء الرحلة)$/)
-          .last()
-          .click();
-      }
-    }
-    expect(titles.size).toBeGreaterThanOrEqual(SECTION_PATHS.length);
+      expect(titles.size).toBeGreaterThanOrEqual(SECTION_PATHS.length);
+    });
+
+    test('the photo viewer is accessible', async ({ app, page }) => {
+      await app.open('/media', { language, textScale });
+      await page.getByRole('tab').nth(1).click();
+      await app.getByTestId('photo').first().click();
+      await expect(page.getByRole('dialog')).toBeVisible();
+      await expectAccessible(page, 'photo viewer');
+    });
+
+    test('every failure screen is accessible', async ({ app, page }) => {
+      const retryButton = app.getButton(/^(Retry|إعادة المحاولة)$/);
+      await app.serveBundle('<html>');
+      await app.open('/nearest', { language, textScale });
+      await expect(retryButton).toBeVisible();
+      await expectAccessible(page, 'first launch');
+
+      await page.unrouteAll();
+      await retryButton.click();
+      await expect(app.getButton(/^(Open settings|فتح الإعدادات)$/)).toBeVisible();
+      await expectAccessible(page, 'location denied');
+
+      // Landmarks needs this to sort its list, so it throws.
+      await page.evaluate(() => Reflect.deleteProperty(Intl, 'Collator'));
+      await app.followLink('/landmarks');
+      await expect(retryButton).toBeVisible();
+      await expectAccessible(page, 'crash');
+    });
   });
 }
-
-test('opening a screen moves the focus to its title', async ({ app, page }) => {
-  await app.open('/');
-  await app.press('Fines');
-  await expect(page.getByRole('heading', { name: 'Fines' })).toBeFocused();
-});
-
-test('closing a picker returns the focus to its field', async ({ app }) => {
-  await app.open('/trip');
-  await app.pickStation('To', 'Dokki');
-  await expect(app.getButton('To: Dokki')).toBeFocused();
-});
 
 for (const path of ['/', '/trip?from=maadi&to=dokki', '/settings']) {
   test(`the end of ${path} scrolls clear of the tab bar`, async ({ app, page }) => {

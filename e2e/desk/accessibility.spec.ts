@@ -1,8 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '../support/fixtures';
+import { findWcagViolations } from '../support/wcag-violations';
 import { test } from './desk-fixtures';
 
-const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const PATHS = [
   ...['notices', 'articles', 'tenders', 'galleryItems', 'guides'].flatMap((name) => [
     `/${name}`,
@@ -34,13 +33,7 @@ function findOverflowAndSmallTargets() {
 
 async function checkPage(page, label) {
   await expect(page.locator('.mantine-Loader-root')).toHaveCount(0);
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .withTags(WCAG_TAGS)
-    .analyze();
-  const problems = violations.map(
-    ({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`,
-  );
+  const problems = await findWcagViolations(page);
   expect
     .soft([...problems, ...(await page.evaluate(findOverflowAndSmallTargets))], label)
     .toEqual([]);

@@ -6,6 +6,8 @@ interface OpenOptions {
   language?: Language;
   textScale?: number;
   stepFree?: boolean;
+  /** The rider's stored records, by collection and id. */
+  records?: Record<string, object>;
   /** Starts a controlled clock at this instant. */
   now?: string;
 }
@@ -22,20 +24,23 @@ export class AppDriver {
     readonly apiUrl: string,
   ) {}
 
-  async open(path: string, { apiUrl = this.apiUrl, now, ...preferences }: OpenOptions = {}) {
+  async open(
+    path: string,
+    { apiUrl = this.apiUrl, now, records, ...preferences }: OpenOptions = {},
+  ) {
+    const storedRecords = { ...records };
+    for (const [name, value] of Object.entries(preferences))
+      storedRecords[`preferences/${name}`] = { name, value };
     if (now) await this.page.clock.install({ time: now });
     await this.page.addInitScript(
       (options) => {
         if (window !== window.top) return;
         Object.assign(globalThis, { RASEEF_API_URL: options.apiUrl });
-        for (const [name, value] of Object.entries(options.preferences)) {
-          localStorage[`raseef/records/preferences/${name}`] ??= JSON.stringify({
-            formatVersion: 1,
-            record: { name, value },
-          });
+        for (const [key, record] of Object.entries(options.storedRecords)) {
+          localStorage[`raseef/records/${key}`] ??= JSON.stringify({ formatVersion: 1, record });
         }
       },
-      { apiUrl, preferences },
+      { apiUrl, storedRecords },
     );
     await this.restart(path);
   }
@@ -52,6 +57,10 @@ export class AppDriver {
       history.pushState(null, '', url);
       dispatchEvent(new PopStateEvent('popstate'));
     }, path);
+    await this.waitUntilLoaded();
+  }
+
+  async waitUntilLoaded() {
     await this.waitUntilIdle();
     await expect(this.page.getByRole('progressbar')).toHaveCount(0);
     await this.waitUntilIdle();
