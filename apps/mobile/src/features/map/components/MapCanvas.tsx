@@ -16,7 +16,7 @@ interface MapCanvasProps {
 }
 
 /** A pan moves the recorded picture, and records another only after this many screen points. */
-const TILE_SIZE = 160;
+const TILE_SIZE = 480;
 /** A label can be on the screen while its station is this far outside. */
 const LABEL_REACH = { x: 260, y: 70 };
 

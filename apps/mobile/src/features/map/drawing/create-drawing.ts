@@ -1,6 +1,8 @@
 import {
   createMapScene,
+  createSquare,
   SYMBOL_SIZES,
+  type Box,
   type Bundle,
   type MapScene,
   type MapSceneOptions,
@@ -19,13 +21,28 @@ interface DrawingOptions extends Omit<MapSceneOptions, 'measureText'> {
   riverName: string;
 }
 
-const SPRITE_BOUNDS = { x: -400, y: -50, width: 800, height: 100 };
-/** Skia skips a picture whose bounds are off the screen. */
-const MARK_BOUNDS = { x: -12, y: -12, width: 24, height: 24 };
+const SYMBOL_BOX = createSquare(30);
+/** Letters can reach outside their label's box. */
+const BOUNDS_MARGIN = 6;
 const RIVER_FONT_SIZE = 10;
 
-function createSprite(point: Point, minZoom: number, draw: (canvas: SkCanvas) => void): Sprite {
-  return { ...point, minZoom, picture: createPicture(draw, SPRITE_BOUNDS) };
+/** Skia skips a picture while its `box` is off the screen. */
+function recordSymbol(draw: (canvas: SkCanvas) => void, box = SYMBOL_BOX): SkPicture {
+  return createPicture(draw, {
+    x: box.left - BOUNDS_MARGIN,
+    y: box.top - BOUNDS_MARGIN,
+    width: box.right - box.left + 2 * BOUNDS_MARGIN,
+    height: box.bottom - box.top + 2 * BOUNDS_MARGIN,
+  });
+}
+
+function createSprite(
+  point: Point,
+  minZoom: number,
+  draw: (canvas: SkCanvas) => void,
+  box?: Box,
+): Sprite {
+  return { ...point, minZoom, picture: recordSymbol(draw, box) };
 }
 
 /** Lays the network out and records its symbols, so that the UI thread only positions them. */
@@ -60,9 +77,8 @@ export function createDrawing(
       .map(({ point }) => createSprite(point, 0, (canvas) => drawSelection(canvas, palette))),
     ...scene.marks.map((mark): Sprite => {
       const key = [mark.kind, mark.colour, mark.isDimmed].join();
-      markPictures[key] ??= createPicture(
-        (canvas) => drawMark(canvas, mark, getPalette(mark.isDimmed)),
-        MARK_BOUNDS,
+      markPictures[key] ??= recordSymbol((canvas) =>
+        drawMark(canvas, mark, getPalette(mark.isDimmed)),
       );
       return {
         ...mark.point,
@@ -78,8 +94,12 @@ export function createDrawing(
     ...scene.labels.map((label) => {
       const { point, isDimmed } = label.mark;
       const style = getLabelStyle(label.isProminent, isDimmed);
-      return createSprite(point, label.minZoom, (canvas) =>
-        drawLabel(canvas, label, getPalette(isDimmed), (text) => shapeText(text, style)),
+      return createSprite(
+        point,
+        label.minZoom,
+        (canvas) =>
+          drawLabel(canvas, label, getPalette(isDimmed), (text) => shapeText(text, style)),
+        label.box,
       );
     }),
   ];
