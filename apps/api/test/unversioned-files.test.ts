@@ -55,6 +55,15 @@ describe('a CSV file that names no release', () => {
     expect((await publishFinesCsv(editor, 12, 20)).status).toBe(409);
   });
 
+  it('is refused when it holds only most of a colleague’s change', async () => {
+    const { editor, colleague } = await startServerWithFines();
+    const noise = { id: 'noise', violation: 'Noise', amountEGP: 30 };
+    await colleague.publishStarter({
+      fines: [{ ...SMOKING, amountEGP: 12 }, { ...LITTER, amountEGP: 22 }, noise],
+    });
+    expect((await publishFinesCsv(editor, 12, 22)).status).toBe(409);
+  });
+
   it('is refused when it lacks a row that a colleague added', async () => {
     const { editor, colleague } = await startServerWithFines();
     await colleague.putRecord('fines', { id: 'noise', violation: 'Noise', amountEGP: 30 });

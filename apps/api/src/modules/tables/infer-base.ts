@@ -1,5 +1,11 @@
 import type { Bundle } from '@raseef/shared';
-import { diffContent, isSameJson, type Difference, type Tables } from '@raseef/shared/publishing';
+import {
+  diffContent,
+  getDifferenceId,
+  isSameJson,
+  type Difference,
+  type Tables,
+} from '@raseef/shared/publishing';
 import type { ReleaseStore } from '../releases/release-store';
 
 /** Bounds the work. A file that is older than all of these still conflicts with them. */
@@ -10,16 +16,14 @@ interface VersionStep {
   after: number;
 }
 
-function countChangedFields({ before, after }: Difference): number {
-  if (!before || !after) return before || after ? 1 : 0;
-  return Object.keys({ ...before, ...after }).filter(
-    (name) => !isSameJson(before[name], after[name]),
-  ).length;
-}
-
-function countEdits(bundle: Bundle, tables: Tables): number {
-  const differences = diffContent(bundle, { ...bundle, ...tables } as Bundle);
-  return differences.reduce((count, difference) => count + countChangedFields(difference), 0);
+/** An id for each field that differs, or one for a whole record that is added or removed. */
+function listEditIds(difference: Difference): string[] {
+  const { before, after } = difference;
+  const recordId = getDifferenceId(difference);
+  if (!before || !after) return before || after ? [recordId] : [];
+  return Object.keys({ ...before, ...after })
+    .filter((name) => !isSameJson(before[name], after[name]))
+    .map((name) => `${recordId}/${name}`);
 }
 
 /** The releases in which someone other than `publisher` changed one of the tables, oldest first. */
@@ -41,9 +45,9 @@ async function listColleagueChanges(
 }
 
 /**
- * The base of a file that names no release: the last release before a colleague's change that the
- * file lacks. The file is taken to have begun from the release that it differs from least, or the
- * oldest of several, so a doubtful file conflicts instead of overwriting.
+ * The base of a file that names no release: the release before the first of a colleague's changes
+ * that the file may have missed. That is one which it partly undoes, or which came after the release
+ * that it differs from least. A doubtful file therefore conflicts instead of overwriting.
  */
 export async function inferBase(
   releases: ReleaseStore,
@@ -56,13 +60,27 @@ export async function inferBase(
   const changes = allChanges.slice(-MAX_COMPARED_CHANGES);
   if (changes.length === 0) return latest;
 
-  const versions = changes.flatMap(({ before, after }) => [before, after]);
-  let closest = { version: 0, editCount: Infinity };
-  for (const version of new Set([...versions, latest.bundleVersion])) {
-    const candidate = await releases.getBundle(version);
-    const editCount = countEdits(candidate, readTablesOver(candidate));
-    if (editCount < closest.editCount) closest = { version, editCount };
+  const versions = [
+    ...changes.flatMap(({ before, after }) => [before, after]),
+    latest.bundleVersion,
+  ];
+  const editsByVersion = new Map<number, Set<string>>();
+  for (const version of new Set(versions)) {
+    const bundle = await releases.getBundle(version);
+    const edited = { ...bundle, ...readTablesOver(bundle) } as Bundle;
+    editsByVersion.set(version, new Set(diffContent(bundle, edited).flatMap(listEditIds)));
   }
-  const missedChange = changes.find(({ after }) => after > closest.version);
+  const getEdits = (version: number): Set<string> => editsByVersion.get(version) ?? new Set();
+  const closestVersion = versions.reduce((closest, version) =>
+    getEdits(version).size < getEdits(closest).size ? version : closest,
+  );
+  const isPartlyUndone = ({ before, after }: VersionStep): boolean =>
+    [...getEdits(latest.bundleVersion)].some(
+      (id) => getEdits(after).has(id) && !getEdits(before).has(id),
+    );
+
+  const missedChange = changes.find(
+    (change) => change.after > closestVersion || isPartlyUndone(change),
+  );
   return missedChange ? releases.getBundle(missedChange.before) : latest;
 }
