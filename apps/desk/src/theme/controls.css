@@ -41,6 +41,14 @@
   --input-left-section-size: 44px;
 }
 
+/* A phone whose browser is set to large text: a date or a choice needs nearly the whole width. */
+@media (width < 12em) {
+  .mantine-Input-wrapper {
+    --input-padding: 4px;
+    --input-right-section-size: 24px;
+  }
+}
+
 .mantine-Input-wrapper:not([data-error]) {
   --input-bd: var(--input-border);
   --input-bd-focus: var(--accent);

@@ -32,20 +32,22 @@ function StationOption({ bundle, stationId }: { bundle: Bundle; stationId: strin
       <Text size="sm" me="auto">
         {getReferenceName(bundle, 'stations', stationId, language === 'ar' ? 'en' : 'ar')}
       </Text>
-      {bundle.lines
-        .filter(({ id }) => lineIds.includes(id))
-        .map((line) => (
-          <Badge
-            key={line.id}
-            color={line.colour}
-            title={getLocalized(line, 'name', language)}
-            size="lg"
-            circle
-            autoContrast
-          >
-            {line.number}
-          </Badge>
-        ))}
+      <Group gap={4} wrap="nowrap">
+        {bundle.lines
+          .filter(({ id }) => lineIds.includes(id))
+          .map((line) => (
+            <Badge
+              key={line.id}
+              color={line.colour}
+              title={getLocalized(line, 'name', language)}
+              size="lg"
+              circle
+              autoContrast
+            >
+              {line.number}
+            </Badge>
+          ))}
+      </Group>
     </Group>
   );
 }
