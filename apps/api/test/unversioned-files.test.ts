@@ -64,6 +64,13 @@ describe('a CSV file that names no release', () => {
     expect((await publishFinesCsv(editor, 12, 22)).status).toBe(409);
   });
 
+  it('is refused however many releases ago the change that it lacks was made', async () => {
+    const { editor, colleague } = await startServerWithFines();
+    for (let count = 0; count <= 10; count += 1)
+      await publishFinesCsv(colleague, 12, 20 + (count % 2));
+    expect((await publishFinesCsv(editor, 10, 25)).status).toBe(409);
+  });
+
   it('is refused when it lacks a row that a colleague added', async () => {
     const { editor, colleague } = await startServerWithFines();
     await colleague.putRecord('fines', { id: 'noise', violation: 'Noise', amountEGP: 30 });

@@ -8,9 +8,6 @@ import {
 } from '@raseef/shared/publishing';
 import type { ReleaseStore } from '../releases/release-store';
 
-/** Bounds the work. A file that is older than all of these still conflicts with them. */
-const MAX_COMPARED_CHANGES = 10;
-
 interface VersionStep {
   before: number;
   after: number;
@@ -56,8 +53,7 @@ export async function inferBase(
   readTablesOver: (base: Bundle) => Tables,
 ): Promise<Bundle> {
   const tableNames = Object.keys(readTablesOver(latest));
-  const allChanges = await listColleagueChanges(releases, tableNames, publisher);
-  const changes = allChanges.slice(-MAX_COMPARED_CHANGES);
+  const changes = await listColleagueChanges(releases, tableNames, publisher);
   if (changes.length === 0) return latest;
 
   const versions = [
